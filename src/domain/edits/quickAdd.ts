@@ -1,0 +1,85 @@
+import { getFeedGraph } from '../feedGraph/buildFeedGraph';
+import { listFedPanels } from '../feedGraph/queries';
+import type { ProjectDocument } from '../model/document';
+import {
+  DEVICE_TYPE_NAMES,
+  getNextCircuitColor,
+  getNumberedName,
+  suggestRoomCategory,
+} from '../model/recordDefaults';
+import { createCircuit, createDevice, createRoom } from '../model/recordFactories';
+import type { Breaker, Circuit, Device, Floor } from '../model/schemas';
+import { getBreakerNumber } from '../panelLayout/numbering';
+import { acceptEdit, upsertRecord, type DocumentEdit } from './editResult';
+
+// Edits that create a record with default values and no form.
+
+export function createTopFloor(document: ProjectDocument, id: string, name: string): Floor {
+  const order = document.floors.reduce((highest, floor) => Math.max(highest, floor.order + 1), 0);
+  return { id, projectId: document.project.id, name, order };
+}
+
+export function addFloor(name: string): DocumentEdit {
+  return (document, { createId }) =>
+    acceptEdit(upsertRecord(document, 'floors', createTopFloor(document, createId(), name)));
+}
+
+export function addRoom(floorId: string, name: string): DocumentEdit {
+  return (document, { createId }) => {
+    const room = createRoom({ id: createId(), floorId, name, category: suggestRoomCategory(name) });
+    return acceptEdit(upsertRecord(document, 'rooms', room));
+  };
+}
+
+/** Returns a device with a name such as "Outlet 3" that is unique in its room. */
+export function createNumberedDevice(
+  document: ProjectDocument,
+  fields: Pick<Device, 'id' | 'roomId' | 'type' | 'circuitId'>,
+): Device {
+  const roomDevices = document.devices.filter((device) => device.roomId === fields.roomId);
+  return createDevice({ ...fields, name: getNumberedName(DEVICE_TYPE_NAMES[fields.type], roomDevices) });
+}
+
+export function addDevice(fields: Pick<Device, 'roomId' | 'type' | 'circuitId'>): DocumentEdit {
+  return (document, { createId }) =>
+    acceptEdit(
+      upsertRecord(document, 'devices', createNumberedDevice(document, { ...fields, id: createId() })),
+    );
+}
+
+/** Returns a new circuit on `breaker`, named after its label or, without one, after its number. */
+export function createBreakerCircuit(document: ProjectDocument, breaker: Breaker, id: string): Circuit {
+  const panel = document.panels.find((each) => each.id === breaker.panelId);
+  const breakerNumber = panel && getBreakerNumber(panel, breaker);
+  return createCircuit({
+    id,
+    projectId: document.project.id,
+    name:
+      breaker.label ||
+      (breakerNumber ? `Circuit ${breakerNumber}` : getNumberedName('Circuit', document.circuits)),
+    color: getNextCircuitColor(document.circuits),
+    breakerId: breaker.id,
+  });
+}
+
+/** Returns the branch breakers that have no circuit and feed no panel. */
+export function listBreakersWithoutCircuit(document: ProjectDocument): Breaker[] {
+  const graph = getFeedGraph(document);
+  return graph.breakers.filter(
+    ({ id, type, role }) =>
+      type !== 'main' &&
+      role === 'branch' &&
+      !graph.circuitsByBreakerId.has(id) &&
+      listFedPanels(graph, id).length === 0,
+  );
+}
+
+export function addCircuitForEachBreaker(): DocumentEdit {
+  return (document, { createId }) =>
+    acceptEdit(
+      listBreakersWithoutCircuit(document).reduce(
+        (next, breaker) => upsertRecord(next, 'circuits', createBreakerCircuit(next, breaker, createId())),
+        document,
+      ),
+    );
+}
