@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createPhoneServices } from '../src/platform/createPhoneServices';
+import { App } from '../src/ui/App';
+import { createBrowserStandIns } from './browserStandIns';
+
+const services = { ...createPhoneServices(), ...(Platform.OS === 'web' && createBrowserStandIns()) };
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,18 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { JSX } from 'react';
+
+import { layoutStyles } from '../theme/layoutStyles';
+
+/** A list with the screen's padding that renders only the visible rows. */
+export function VirtualList<Item>(props: FlashListProps<Item>): JSX.Element {
+  return (
+    <FlashList
+      contentContainerStyle={layoutStyles.screenPadding}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // The default keeps the first visible row in view, which hides a row that is inserted above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}

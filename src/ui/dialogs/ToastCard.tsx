@@ -1,0 +1,60 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { JSX } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { TextButton } from '../components/TextButton';
+import { colors } from '../theme/colors';
+import { layoutStyles } from '../theme/layoutStyles';
+import { radius, SCREEN_PADDING, spacing } from '../theme/metrics';
+
+/** Clears the footer, so that a toast never covers a screen's main action. */
+const BOTTOM_OFFSET = 88;
+
+export interface ToastContent {
+  readonly message: string;
+  readonly isError?: boolean;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
+export function ToastCard({
+  message,
+  isError,
+  action,
+  onClose,
+}: ToastContent & { readonly onClose: () => void }): JSX.Element {
+  const width = useWindowDimensions().width - 2 * SCREEN_PADDING;
+  const Icon = isError ? CircleAlert : CircleCheck;
+
+  function runAction(): void {
+    onClose();
+    action?.onPress();
+  }
+
+  return (
+    <View role="alert" style={[styles.card, { width }, isError && styles.errorCard]}>
+      <Icon size={20} color={isError ? colors.dangerText : colors.success} />
+      <AppText variant="label" numberOfLines={4} style={[layoutStyles.fill, styles.message]}>
+        {message}
+      </AppText>
+      {action && <TextButton label={action.label} onPress={runAction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: BOTTOM_OFFSET,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surfaceEdge,
+  },
+  errorCard: { borderColor: colors.dangerText },
+  message: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,3 @@
+export function ProjectEditor(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RoomEditor(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BreakerEditor(): null {
+  return null;
+}

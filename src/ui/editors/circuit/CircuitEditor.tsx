@@ -1,0 +1,3 @@
+export function CircuitEditor(): null {
+  return null;
+}

@@ -1,0 +1,54 @@
+import type { JSX } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { TextButton } from '../../components/TextButton';
+import { spacing } from '../../theme/metrics';
+import { FormTextField, type FieldProps } from './FormFields';
+
+interface NameFieldProps<Values extends FieldValues> extends Omit<FieldProps<Values>, 'label'> {
+  /** Names that one tap enters. */
+  readonly suggestions?: readonly string[];
+}
+
+export function NameField<Values extends FieldValues>({
+  control,
+  name,
+  suggestions = [],
+}: NameFieldProps<Values>): JSX.Element {
+  const { field } = useController({ control, name });
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name={name}
+        label="Name"
+        invalidMessage="Enter a name"
+        selectTextOnFocus={suggestions.length > 0}
+        returnKeyType="done"
+      />
+      {suggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.suggestions}
+        >
+          {suggestions.map((suggestion) => (
+            <TextButton
+              key={suggestion}
+              label={suggestion}
+              accessibilityLabel={`Name it ${suggestion}`}
+              isOutlined
+              onPress={() => field.onChange(suggestion)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { gap: spacing.sm },
+});

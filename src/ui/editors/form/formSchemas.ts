@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const requiredNameSchema = z.string().trim().min(1);

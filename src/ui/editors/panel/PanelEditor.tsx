@@ -1,0 +1,3 @@
+export function PanelEditor(): null {
+  return null;
+}

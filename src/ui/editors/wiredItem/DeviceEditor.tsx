@@ -1,0 +1,3 @@
+export function DeviceEditor(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JunctionBoxEditor(): null {
+  return null;
+}

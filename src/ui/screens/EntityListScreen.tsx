@@ -1,0 +1,3 @@
+export function EntityListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FindingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FloorOrderScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProjectContentsScreen(): null {
+  return null;
+}

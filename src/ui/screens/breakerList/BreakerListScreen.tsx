@@ -1,0 +1,3 @@
+export function BreakerListScreen(): null {
+  return null;
+}

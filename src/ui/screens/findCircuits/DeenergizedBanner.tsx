@@ -1,0 +1,3 @@
+export function DeenergizedBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FindCircuitsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MapTab(): null {
+  return null;
+}

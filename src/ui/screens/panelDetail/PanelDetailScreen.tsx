@@ -1,0 +1,3 @@
+export function PanelDetailScreen(): null {
+  return null;
+}

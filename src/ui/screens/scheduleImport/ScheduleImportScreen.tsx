@@ -1,0 +1,3 @@
+export function ScheduleImportScreen(): null {
+  return null;
+}

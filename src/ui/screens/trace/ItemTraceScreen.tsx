@@ -1,0 +1,3 @@
+export function ItemTraceScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TraceTab(): null {
+  return null;
+}

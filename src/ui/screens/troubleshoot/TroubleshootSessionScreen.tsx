@@ -1,0 +1,3 @@
+export function TroubleshootSessionScreen(): null {
+  return null;
+}

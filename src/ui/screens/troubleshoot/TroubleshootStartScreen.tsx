@@ -1,0 +1,3 @@
+export function TroubleshootStartScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TroubleshootTab(): null {
+  return null;
+}
