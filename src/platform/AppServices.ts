@@ -1,3 +1,4 @@
+import type { PdfRequest } from '../formats/pdf/base/pdfRequest';
 import type { ProjectStore } from '../storage/ProjectStore';
 import type { SettingsStore } from '../storage/SettingsStore';
 
@@ -25,13 +26,6 @@ export interface PickedFile {
 export interface FilePicker {
   /** Resolves to null when the user cancels. Rejects on failure. */
   pickFile(): Promise<PickedFile | null>;
-}
-
-export interface PdfRequest {
-  readonly html: string;
-  readonly fileName: string;
-  /** In PostScript points. */
-  readonly pageSize: { readonly width: number; readonly height: number };
 }
 
 export interface PdfRenderer {

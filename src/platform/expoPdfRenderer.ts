@@ -24,7 +24,9 @@ export function createExpoPdfRenderer(): PdfRenderer {
       if (isRendering) throw new Error(`renderPdf("${fileName}") was called while another call is running`);
       isRendering = true;
       try {
-        const { uri } = await rejectOnTimeout(printToFileAsync({ html, ...pageSize }));
+        // Android's WebView otherwise scales text by the system font size.
+        const options = { html, ...pageSize, textZoom: 100 };
+        const { uri } = await rejectOnTimeout(printToFileAsync(options));
         const file = prepareExportFile(fileName);
         await new File(uri).move(file);
         return { uri: file.uri, name: fileName, mimeType: 'application/pdf' };
