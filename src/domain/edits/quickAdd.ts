@@ -7,8 +7,8 @@ import {
   getNumberedName,
   suggestRoomCategory,
 } from '../model/recordDefaults';
-import { createCircuit, createDevice, createRoom } from '../model/recordFactories';
-import type { Breaker, Circuit, Device, Floor } from '../model/schemas';
+import { createCircuit, createDevice, createJunctionBox, createRoom } from '../model/recordFactories';
+import type { Breaker, Circuit, Device, Floor, JunctionBox } from '../model/schemas';
 import { getBreakerNumber } from '../panelLayout/numbering';
 import { acceptEdit, upsertRecord, type DocumentEdit } from './editResult';
 
@@ -80,6 +80,30 @@ export function addCircuitForEachBreaker(): DocumentEdit {
       listBreakersWithoutCircuit(document).reduce(
         (next, breaker) => upsertRecord(next, 'circuits', createBreakerCircuit(next, breaker, createId())),
         document,
+      ),
+    );
+}
+
+export function addBreakerCircuit(breaker: Breaker, circuitId: string): DocumentEdit {
+  return (document) =>
+    acceptEdit(upsertRecord(document, 'circuits', createBreakerCircuit(document, breaker, circuitId)));
+}
+
+export function createNumberedJunctionBox(
+  document: ProjectDocument,
+  fields: Pick<JunctionBox, 'id' | 'roomId' | 'circuitId'>,
+): JunctionBox {
+  const roomBoxes = document.junctionBoxes.filter((box) => box.roomId === fields.roomId);
+  return createJunctionBox({ ...fields, name: getNumberedName('Junction box', roomBoxes) });
+}
+
+export function addJunctionBox(fields: Pick<JunctionBox, 'roomId' | 'circuitId'>): DocumentEdit {
+  return (document, { createId }) =>
+    acceptEdit(
+      upsertRecord(
+        document,
+        'junctionBoxes',
+        createNumberedJunctionBox(document, { ...fields, id: createId() }),
       ),
     );
 }

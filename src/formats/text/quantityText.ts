@@ -37,3 +37,7 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+export function formatWatts(watts: number): string {
+  return `${formatNumber(watts)} W`;
+}

@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { selectDocument } from '../../../app/selectors';
 import type { CollectionName, ProjectDocument } from '../../../domain/model/document';
-import { useAppStore } from '../../hooks/storeHooks';
+import { useAppSelector, useAppStore } from '../../hooks/storeHooks';
 import { useServices } from '../../hooks/useServices';
 
 interface EditedRecord<Value> {
-  /** The record as it was when the editor opened. It outlives a delete, while the screen closes. */
+  /** The saved record. A new or deleted one is the record with which the editor opened. */
   readonly record: Value;
   readonly isNew: boolean;
 }
@@ -26,5 +26,9 @@ export function useEditedRecord<Name extends CollectionName>(
       ? { record, isNew: false }
       : { record: createRecord(id ?? createId(), document), isNew: true };
   });
-  return editedRecord;
+  const savedRecords: readonly ProjectDocument[Name][number][] = useAppSelector(
+    (state) => selectDocument(state)[collectionName],
+  );
+  const savedRecord = savedRecords.find((each) => each.id === editedRecord.record.id);
+  return savedRecord && !editedRecord.isNew ? { record: savedRecord, isNew: false } : editedRecord;
 }

@@ -52,9 +52,13 @@ export function useEditorForm<Values extends FieldValues>({
   const form = useForm<Values>({
     resolver: zodResolver(schema) as Resolver<Values>,
     defaultValues: defaultValues as DefaultValues<Values>,
+    // A screen above the editor can change its record. Untouched fields follow, so that Save does not revert them.
+    values: defaultValues,
+    resetOptions: { keepDirtyValues: true },
   });
+  const hasUnsavedInput = Object.keys(form.formState.dirtyFields).length > 0 && form.formState.isDirty;
 
-  usePreventRemove(form.formState.isDirty && !exit, async ({ data }) => {
+  usePreventRemove(hasUnsavedInput && !exit, async ({ data }) => {
     const shouldDiscard = await confirm({
       title: 'Discard your changes?',
       message: 'What you entered here has not been saved.',
