@@ -5,14 +5,26 @@ import {
   DEVICE_TYPE_NAMES,
   getNextCircuitColor,
   getNumberedName,
+  getUniqueName,
   suggestRoomCategory,
 } from '../model/recordDefaults';
-import { createCircuit, createDevice, createJunctionBox, createRoom } from '../model/recordFactories';
-import type { Breaker, Circuit, Device, Floor, JunctionBox } from '../model/schemas';
+import { createCircuit, createRoom } from '../model/recordFactories';
+import {
+  deviceSchema,
+  junctionBoxSchema,
+  type Breaker,
+  type Circuit,
+  type Device,
+  type Floor,
+  type JunctionBox,
+} from '../model/schemas';
 import { getBreakerNumber } from '../panelLayout/numbering';
 import { acceptEdit, upsertRecord, type DocumentEdit } from './editResult';
 
 // Edits that create a record with default values and no form.
+
+const WIRED_ITEM_DEFAULTS = junctionBoxSchema.omit({ id: true, roomId: true, name: true }).parse({});
+const DEVICE_DEFAULTS = deviceSchema.omit({ id: true, roomId: true, name: true, type: true }).parse({});
 
 export function createTopFloor(document: ProjectDocument, id: string, name: string): Floor {
   const order = document.floors.reduce((highest, floor) => Math.max(highest, floor.order + 1), 0);
@@ -21,23 +33,44 @@ export function createTopFloor(document: ProjectDocument, id: string, name: stri
 
 export function addFloor(name: string): DocumentEdit {
   return (document, { createId }) =>
-    acceptEdit(upsertRecord(document, 'floors', createTopFloor(document, createId(), name)));
+    acceptEdit(
+      upsertRecord(
+        document,
+        'floors',
+        createTopFloor(document, createId(), getUniqueName(name, document.floors)),
+      ),
+    );
 }
 
 export function addRoom(floorId: string, name: string): DocumentEdit {
   return (document, { createId }) => {
-    const room = createRoom({ id: createId(), floorId, name, category: suggestRoomCategory(name) });
+    const room = createRoom({
+      id: createId(),
+      floorId,
+      name: getUniqueName(name, document.rooms),
+      category: suggestRoomCategory(name),
+    });
     return acceptEdit(upsertRecord(document, 'rooms', room));
   };
 }
 
-/** Returns a device with a name such as "Outlet 3" that is unique in its room. */
+/** Returns a name such as "Outlet 3" that is unique in the room. */
+export function getDefaultDeviceName(
+  devices: readonly Device[],
+  { roomId, type }: Pick<Device, 'roomId' | 'type'>,
+): string {
+  return getNumberedName(
+    DEVICE_TYPE_NAMES[type],
+    devices.filter((device) => device.roomId === roomId),
+  );
+}
+
+/** `roomId` is empty in a form whose room has not been chosen yet. */
 export function createNumberedDevice(
   document: ProjectDocument,
   fields: Pick<Device, 'id' | 'roomId' | 'type' | 'circuitId'>,
 ): Device {
-  const roomDevices = document.devices.filter((device) => device.roomId === fields.roomId);
-  return createDevice({ ...fields, name: getNumberedName(DEVICE_TYPE_NAMES[fields.type], roomDevices) });
+  return { ...DEVICE_DEFAULTS, ...fields, name: getDefaultDeviceName(document.devices, fields) };
 }
 
 export function addDevice(fields: Pick<Device, 'roomId' | 'type' | 'circuitId'>): DocumentEdit {
@@ -94,7 +127,7 @@ export function createNumberedJunctionBox(
   fields: Pick<JunctionBox, 'id' | 'roomId' | 'circuitId'>,
 ): JunctionBox {
   const roomBoxes = document.junctionBoxes.filter((box) => box.roomId === fields.roomId);
-  return createJunctionBox({ ...fields, name: getNumberedName('Junction box', roomBoxes) });
+  return { ...WIRED_ITEM_DEFAULTS, ...fields, name: getNumberedName('Junction box', roomBoxes) };
 }
 
 export function addJunctionBox(fields: Pick<JunctionBox, 'roomId' | 'circuitId'>): DocumentEdit {

@@ -103,13 +103,16 @@ export function listSeveredConnections(
 
 /** Sets the circuit and leaves every connection as it is. */
 export function setItemsCircuit(itemIds: readonly string[], circuitId: string | null): DocumentEdit {
-  return (document) =>
-    acceptEdit(
+  return (document) => {
+    if (circuitId !== null && !document.circuits.some(({ id }) => id === circuitId))
+      return rejectEdit({ code: 'record_not_found' });
+    return acceptEdit(
       updateWiredItems(document, itemIds, (item) => ({
         circuitId,
         additionalCircuitIds: item.additionalCircuitIds.filter((id) => id !== circuitId),
       })),
     );
+  };
 }
 
 /** Sets the circuit and removes the severed connections. An item that is left behind keeps the circuit that it inherited. */

@@ -15,6 +15,7 @@ export interface TraceRow {
   readonly item: ItemRef;
   /** Zero for the start item. */
   readonly depth: number;
+  readonly parentItem: ItemRef | null;
   /** The circuit on which the trace passes through a device or junction box. */
   readonly circuitId: string | null;
   /** The connection between this row and its parent row. */
@@ -26,12 +27,13 @@ export interface TraceRow {
 interface TreeNode {
   readonly nodes: readonly FeedNode[];
   readonly depth: number;
+  readonly parentItem: ItemRef | null;
   readonly connection: Connection | null;
   readonly children: TreeNode[];
 }
 
 function buildBreadthFirstTree(startNodes: readonly FeedNode[], direction: TraceDirection): TreeNode {
-  const root: TreeNode = { nodes: startNodes, depth: 0, connection: null, children: [] };
+  const root: TreeNode = { nodes: startNodes, depth: 0, parentItem: null, connection: null, children: [] };
   const visited = new Set(startNodes);
   const queue = [root];
   for (const parent of queue) {
@@ -43,6 +45,7 @@ function buildBreadthFirstTree(startNodes: readonly FeedNode[], direction: Trace
         const child = {
           nodes: [neighbor],
           depth: parent.depth + 1,
+          parentItem: node.item,
           connection: edge.connection,
           children: [],
         };
@@ -70,6 +73,7 @@ export function traceItem(graph: FeedGraph, itemId: string, direction: TraceDire
     rows.push({
       item: treeNode.nodes[0].item,
       depth: treeNode.depth,
+      parentItem: treeNode.parentItem,
       circuitId: treeNode.nodes[0].circuitId,
       connection: treeNode.connection,
       hasLoop: treeNode.nodes.some(isLoopNode),

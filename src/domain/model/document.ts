@@ -63,6 +63,7 @@ export type ItemRef = RecordRef<ItemType>;
 export type ProjectEntities = Omit<ProjectDocument, 'project' | 'troubleshootSessions' | 'troubleshootSteps'>;
 
 export const RECORD_TYPES = Object.keys(COLLECTION_NAME_BY_RECORD_TYPE) as RecordType[];
+export const ENTITY_TYPES = RECORD_TYPES.filter((type) => type !== 'session' && type !== 'step');
 export const COLLECTION_NAMES: CollectionName[] = Object.values(COLLECTION_NAME_BY_RECORD_TYPE);
 
 export const EMPTY_ENTITIES: ProjectEntities = {

@@ -38,6 +38,17 @@ export function getNumberedName(stem: string, siblings: readonly { name: string 
   return `${stem} ${suffix}`;
 }
 
+/** Returns `name`, or "`name` 2" and so on when a record in `siblings` has it. */
+export function getUniqueName(name: string, siblings: readonly { name: string }[]): string {
+  return siblings.some((sibling) => sibling.name === name)
+    ? getNumberedName(name, [...siblings, { name: `${name} 1` }])
+    : name;
+}
+
+export function isNumberedName(stem: string, name: string): boolean {
+  return name.startsWith(stem) && /^ \d+$/.test(name.slice(stem.length));
+}
+
 const CATEGORY_PATTERNS: readonly (readonly [RoomCategory, RegExp])[] = [
   ['bathroom', /\b(bath|bathroom|ensuite|powder room|washroom)\b/i],
   ['kitchen', /\b(kitchen|kitchenette)\b/i],

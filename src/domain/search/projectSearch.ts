@@ -5,7 +5,7 @@ import type { EntityRef } from '../model/document';
 import { indexById } from '../model/projectIndex';
 import { createTextIndex, searchTextIndex } from './textIndex';
 
-export interface SearchEntry {
+interface SearchedFields {
   readonly id: string;
   readonly name: string;
   /** The entity's type, location and breaker numbers. */
@@ -13,20 +13,32 @@ export interface SearchEntry {
   readonly notes: string;
 }
 
-export type SearchIndex = MiniSearch<SearchEntry>;
+export interface SearchEntry extends SearchedFields, EntityRef {}
+
+export interface SearchIndex {
+  readonly textIndex: MiniSearch<SearchedFields>;
+  readonly entitiesById: ReadonlyMap<string, EntityRef>;
+}
 
 export function createSearchIndex(entries: readonly SearchEntry[]): SearchIndex {
-  return createTextIndex(entries, { name: 4, context: 1, notes: 0.5 });
+  return {
+    textIndex: createTextIndex<SearchedFields>(entries, { name: 4, context: 1, notes: 0.5 }),
+    entitiesById: indexById(entries.map(({ type, id }) => ({ type, id }))),
+  };
+}
+
+/** Returns the matches, best first. */
+export function searchEntities({ textIndex, entitiesById }: SearchIndex, query: string): EntityRef[] {
+  return searchTextIndex(textIndex, query)
+    .map((id) => entitiesById.get(id))
+    .filter(isDefined);
 }
 
 /** Returns the members of `entities` that match `query`, best first. */
 export function filterEntities(
-  index: SearchIndex,
+  { textIndex }: SearchIndex,
   entities: readonly EntityRef[],
   query: string,
 ): EntityRef[] {
-  const entitiesById = indexById(entities);
-  return searchTextIndex(index, query)
-    .map((id) => entitiesById.get(id))
-    .filter(isDefined);
+  return searchEntities({ textIndex, entitiesById: indexById(entities) }, query);
 }

@@ -1,10 +1,16 @@
 import type { FeedGraph } from '../../domain/feedGraph/feedNode';
-import type { Finding } from '../../domain/wiringRules/finding';
+import type { Finding, FindingCategory } from '../../domain/wiringRules/finding';
 import { describeEntity, formatWire } from './entityText';
 import { formatAmps, formatWatts } from './quantityText';
 
 export const LOOP_MESSAGE = 'Loop detected';
 export const TWO_BREAKERS_MESSAGE = 'Fed from two breakers';
+
+export const FINDING_CATEGORY_NAMES: Record<FindingCategory, string> = {
+  wiring: 'Wiring and load',
+  information: 'Good to know',
+  map_gap: 'Gaps in the map',
+};
 
 export interface FindingText {
   readonly title: string;

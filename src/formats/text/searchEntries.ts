@@ -7,11 +7,6 @@ import type { SearchEntry } from '../../domain/search/projectSearch';
 import { findBreakerNumber, formatBreakerBadge } from './breakerText';
 import { describeEntity } from './entityText';
 
-/** Devices come first, so that among equal matches the item that the user can see is the first result. */
-export function listSearchableEntities(graph: FeedGraph): EntityRef[] {
-  return listEntityRefs(graph, 'device', 'junction', 'breaker', 'circuit', 'panel', 'room', 'floor');
-}
-
 function getNotes(graph: FeedGraph, id: string): string {
   const record =
     findWiredItem(graph, id) ??
@@ -36,13 +31,15 @@ function getBreakerTerms(graph: FeedGraph, entity: EntityRef): string {
 }
 
 export function listSearchEntries(graph: FeedGraph): SearchEntry[] {
-  return listSearchableEntities(graph).map((entity) => {
-    const { name, typeName, location } = describeEntity(graph, entity);
-    return {
-      id: entity.id,
-      name,
-      context: `${typeName} ${location} ${getBreakerTerms(graph, entity)}`,
-      notes: getNotes(graph, entity.id),
-    };
-  });
+  return listEntityRefs(graph, 'device', 'junction', 'breaker', 'circuit', 'panel', 'room', 'floor').map(
+    (entity) => {
+      const { name, typeName, location } = describeEntity(graph, entity);
+      return {
+        ...entity,
+        name,
+        context: `${typeName} ${location} ${getBreakerTerms(graph, entity)}`,
+        notes: getNotes(graph, entity.id),
+      };
+    },
+  );
 }

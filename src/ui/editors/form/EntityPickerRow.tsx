@@ -13,10 +13,17 @@ interface EntityPickerRowProps extends Omit<EntityPickerOptions, 'title'> {
   readonly label: string;
   /** Shown in place of the value while the schema rejects the field. */
   readonly error?: string;
+  /** Shown while nothing is picked. Defaults to `noneLabel`. */
+  readonly placeholder?: string;
 }
 
 /** A value row that picks one entity, or none when `noneLabel` is given. */
-export function EntityPickerRow({ label, error, ...options }: EntityPickerRowProps): JSX.Element {
+export function EntityPickerRow({
+  label,
+  error,
+  placeholder,
+  ...options
+}: EntityPickerRowProps): JSX.Element {
   const graph = useFeedGraph();
   const pickEntity = usePickEntity({ ...options, title: label });
   const entity: EntityRef | null = options.selectedId ? { type: options.type, id: options.selectedId } : null;
@@ -24,7 +31,10 @@ export function EntityPickerRow({ label, error, ...options }: EntityPickerRowPro
     <ListRow
       title={label}
       titleColor={error ? 'dangerText' : undefined}
-      value={error ?? (entity ? describeEntity(graph, entity).name : (options.noneLabel ?? 'Choose'))}
+      value={
+        error ??
+        (entity ? describeEntity(graph, entity).name : (placeholder ?? options.noneLabel ?? 'Choose'))
+      }
       accessory={entity?.type === 'circuit' && <BreakerBadges badges={getBreakerBadges(graph, entity)} />}
       onPress={pickEntity}
     />

@@ -125,7 +125,9 @@ export function FormChoiceRow<Values extends FieldValues>({
   async function chooseValue(): Promise<void> {
     const items = choices.map((choice) => ({ ...choice, isSelected: choice.value === field.value }));
     const value = await chooseItem({ title: label, items });
-    if (value !== undefined) field.onChange(value);
+    if (value === undefined) return;
+    field.onBlur();
+    field.onChange(value);
   }
 
   return (

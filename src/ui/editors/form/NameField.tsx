@@ -1,9 +1,8 @@
 import type { JSX } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
 
+import { SuggestionStrip } from '../../components/SuggestionStrip';
 import { TextButton } from '../../components/TextButton';
-import { spacing } from '../../theme/metrics';
 import { FormTextField, type FieldProps } from './FormFields';
 
 interface NameFieldProps<Values extends FieldValues> extends Omit<FieldProps<Values>, 'label'> {
@@ -28,12 +27,7 @@ export function NameField<Values extends FieldValues>({
         returnKeyType="done"
       />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.suggestions}
-        >
+        <SuggestionStrip>
           {suggestions.map((suggestion) => (
             <TextButton
               key={suggestion}
@@ -43,12 +37,8 @@ export function NameField<Values extends FieldValues>({
               onPress={() => field.onChange(suggestion)}
             />
           ))}
-        </ScrollView>
+        </SuggestionStrip>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { gap: spacing.sm },
-});
