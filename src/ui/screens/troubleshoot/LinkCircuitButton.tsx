@@ -21,7 +21,10 @@ interface LinkCircuitButtonProps {
 export function LinkCircuitButton({ session, editor }: LinkCircuitButtonProps): JSX.Element | null {
   const graph = useFeedGraph();
   const navigator = useAppNavigator();
-  const target: SessionTarget = { type: session.targetType === 'room' ? 'room' : 'device', id: session.targetId };
+  const target: SessionTarget = {
+    type: session.targetType === 'room' ? 'room' : 'device',
+    id: session.targetId,
+  };
   if (!hasEntity(graph, target)) return null;
 
   async function restartSession(): Promise<void> {
@@ -34,10 +37,19 @@ export function LinkCircuitButton({ session, editor }: LinkCircuitButtonProps): 
   const deviceIds =
     target.type === 'device'
       ? [target.id]
-      : roomDevices.filter(({ name }) => affectedNames.length === 0 || affectedNames.includes(name)).map(({ id }) => id);
+      : roomDevices
+          .filter(({ name }) => affectedNames.length === 0 || affectedNames.includes(name))
+          .map(({ id }) => id);
   const { steps } = planSession(graph, { symptom: session.symptom, target, deviceIds });
   if (steps[0]?.kind !== 'link_circuit') {
-    return <ActionButton label="Start again with its circuit" tone="primary" icon={RotateCcw} onPress={restartSession} />;
+    return (
+      <ActionButton
+        label="Start again with its circuit"
+        tone="primary"
+        icon={RotateCcw}
+        onPress={restartSession}
+      />
+    );
   }
   const editorParams = deviceIds[0] ? { id: deviceIds[0] } : { roomId: target.id };
   return (

@@ -1,7 +1,12 @@
 import type { FeedGraph } from '../../domain/feedGraph/feedNode';
 import type { EntityRef } from '../../domain/model/document';
 import type { Breaker, Device } from '../../domain/model/schemas';
-import type { StepKind, StepResult, Symptom, TroubleshootSession } from '../../domain/model/troubleshootSchemas';
+import type {
+  StepKind,
+  StepResult,
+  Symptom,
+  TroubleshootSession,
+} from '../../domain/model/troubleshootSchemas';
 import { getStepKind } from '../../domain/troubleshooting/planSession';
 import type { SessionStep } from '../../domain/troubleshooting/sessionView';
 import { findBreakerNumber } from '../text/breakerText';
@@ -47,7 +52,10 @@ export function formatStatus({ status, hazard }: TroubleshootSession): string {
 }
 
 /** Returns the target's name and location at the start of the session, or else the current ones. */
-export function describeTarget(graph: FeedGraph, session: TroubleshootSession): { name: string; location: string } {
+export function describeTarget(
+  graph: FeedGraph,
+  session: TroubleshootSession,
+): { name: string; location: string } {
   if (session.targetName) return { name: session.targetName, location: session.targetLocation };
   const type = (['room', 'panel', 'breaker', 'circuit'] as const).find((each) => each === session.targetType);
   return describeEntity(graph, { type: type ?? 'device', id: session.targetId });

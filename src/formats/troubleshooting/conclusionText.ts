@@ -26,7 +26,8 @@ export const RESET_OUTCOME_NAMES: Record<ResetOutcome, string> = {
 const MAX_NAME_COUNT = 4;
 const FAULT_LABEL = 'Likely fault point';
 const DAMAGE_ADVICE = 'For damage, heat, noise or water, stop using it and call an electrician.';
-const RESET_ADVICE = 'If the power is back and stays on, you are done. If it trips again, do not keep resetting it.';
+const RESET_ADVICE =
+  'If the power is back and stays on, you are done. If it trips again, do not keep resetting it.';
 
 const OUTAGE_TARGET_ADVICE: Partial<Record<StepKind, string>> = {
   outlet:
@@ -37,8 +38,10 @@ const OUTAGE_TARGET_ADVICE: Partial<Record<StepKind, string>> = {
 
 function getFaultAdvice({ session: { symptom }, isResetAllowed }: SessionView, step: SessionStep): string {
   const { kind, isTargetCheck } = step;
-  if (includesReset(symptom, step)) return isResetAllowed ? RESET_ADVICE : 'Do not reset it. Call an electrician.';
-  if (kind === 'junction') return 'Do not open it. Turn its breaker off if the panel is dry and cool, and call an electrician now.';
+  if (includesReset(symptom, step))
+    return isResetAllowed ? RESET_ADVICE : 'Do not reset it. Call an electrician.';
+  if (kind === 'junction')
+    return 'Do not open it. Turn its breaker off if the panel is dry and cool, and call an electrician now.';
   if (kind === 'breaker' || kind === 'feeder') return 'Do not touch the panel. Call an electrician now.';
   if (kind === 'panel') {
     return symptom === 'flickering'
@@ -95,10 +98,13 @@ function describeDownstreamFault(graph: FeedGraph, view: SessionView, step: Sess
 
 function describeLooseConnection({ startStep, innerSteps, deadItems }: LooseConnection): ConclusionText {
   const deadNames = formatNameList(
-    deadItems.map((item) => ('itemName' in item ? item.itemName : item.name ? `'${item.name}'` : 'the dead item')),
+    deadItems.map((item) =>
+      'itemName' in item ? item.itemName : item.name ? `'${item.name}'` : 'the dead item',
+    ),
     MAX_NAME_COUNT,
   );
-  const startName = startStep?.kind === 'circuit' ? `the last working item on ${startStep.itemName}` : startStep?.itemName;
+  const startName =
+    startStep?.kind === 'circuit' ? `the last working item on ${startStep.itemName}` : startStep?.itemName;
   const innerNames = formatNameList(
     innerSteps.map((step) => step.itemName),
     MAX_NAME_COUNT,
@@ -111,7 +117,9 @@ function describeLooseConnection({ startStep, innerSteps, deadItems }: LooseConn
 }
 
 function describeUncheckedSteps(steps: readonly SessionStep[]): ConclusionText {
-  const names = steps.map(({ kind, itemName }) => (kind === 'link_circuit' ? 'the general checks' : itemName));
+  const names = steps.map(({ kind, itemName }) =>
+    kind === 'link_circuit' ? 'the general checks' : itemName,
+  );
   return {
     label: 'Not ruled out',
     title: `${formatCount(steps.length, 'check')} not done`,
@@ -119,7 +127,11 @@ function describeUncheckedSteps(steps: readonly SessionStep[]): ConclusionText {
   };
 }
 
-export function describeConclusion(graph: FeedGraph, view: SessionView, conclusion: Conclusion): ConclusionText {
+export function describeConclusion(
+  graph: FeedGraph,
+  view: SessionView,
+  conclusion: Conclusion,
+): ConclusionText {
   switch (conclusion.code) {
     case 'fault_point':
       return describeFault(graph, view, conclusion.step);
@@ -141,19 +153,22 @@ export function describeConclusion(graph: FeedGraph, view: SessionView, conclusi
       return {
         label: 'The map is wrong',
         title: `${capitalizeText(conclusion.workingStep.itemName)} works, but is recorded behind dead ${conclusion.deadStep.itemName}`,
-        advice: 'It must get power some other way, perhaps from another breaker. Do not rely on this map until it is corrected.',
+        advice:
+          'It must get power some other way, perhaps from another breaker. Do not rely on this map until it is corrected.',
       };
     case 'dead_panel':
       return {
         label: 'Suspect the supply',
         title: `The feed to ${conclusion.step.itemName}`,
-        advice: 'Its other circuits are out too. Call your utility if the whole house or the neighbours are out, and otherwise an electrician.',
+        advice:
+          'Its other circuits are out too. Call your utility if the whole house or the neighbours are out, and otherwise an electrician.',
       };
     case 'several_circuits':
       return {
         label: 'Several circuits are affected',
         title: `This points to ${conclusion.panelStep?.itemName ?? 'the panel'} or its supply`,
-        advice: 'Separate circuits rarely fail together. Call an electrician, or your utility if half the house is out or dims together.',
+        advice:
+          'Separate circuits rarely fail together. Call an electrician, or your utility if half the house is out or dims together.',
       };
     case 'unknown_breaker':
       return {
@@ -165,13 +180,15 @@ export function describeConclusion(graph: FeedGraph, view: SessionView, conclusi
       return {
         label: 'No fault found',
         title: 'Suspect an overload, or a fault that comes and goes',
-        advice: 'Run fewer things on it at once. If it trips again, leave it off and have an electrician look for a loose or damaged wire.',
+        advice:
+          'Run fewer things on it at once. If it trips again, leave it off and have an electrician look for a loose or damaged wire.',
       };
     case 'flicker_not_located':
       return {
         label: 'Suspect a loose connection',
         title: 'Between the breaker and what flickers',
-        advice: 'It can be at either end or in any box on the way, and can overheat. Open nothing, and call an electrician.',
+        advice:
+          'It can be at either end or in any box on the way, and can overheat. Open nothing, and call an electrician.',
       };
   }
 }

@@ -24,7 +24,9 @@ export function SessionActions({
   onEdit,
   onShare,
 }: SessionActionsProps): JSX.Element | null {
-  const shareButton = <ActionButton label="Share PDF" tone="primary" onPress={onShare} style={styles.button} />;
+  const shareButton = (
+    <ActionButton label="Share PDF" tone="primary" onPress={onShare} style={styles.button} />
+  );
   if (session.status !== 'open') {
     return (
       <View style={layoutStyles.wrap}>

@@ -46,7 +46,10 @@ export function useStartSession(
     });
     if (result?.status !== 'picked') return undefined;
     if (result.entities.length > 0) return result.entities.map(({ id }) => id);
-    await showMessage({ title: 'Choose at least one', message: 'The steps follow the wiring of the ones you choose.' });
+    await showMessage({
+      title: 'Choose at least one',
+      message: 'The steps follow the wiring of the ones you choose.',
+    });
     return pickRoomDeviceIds(symptom, roomId);
   }
 

@@ -26,7 +26,11 @@ export function StepList({ steps, centerStep, onSelect, renderStep }: StepListPr
   return (
     <>
       {earlierStep && (
-        <TextButton label={formatCount(startIndex, 'earlier step')} icon={ChevronUp} onPress={() => onSelect(earlierStep)} />
+        <TextButton
+          label={formatCount(startIndex, 'earlier step')}
+          icon={ChevronUp}
+          onPress={() => onSelect(earlierStep)}
+        />
       )}
       {steps.slice(startIndex, endIndex).map(renderStep)}
       {laterStep && (

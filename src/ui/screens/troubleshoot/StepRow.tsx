@@ -44,7 +44,11 @@ export function StepRow({ step, onPress }: StepRowProps): JSX.Element {
     >
       <View style={[styles.marker, { backgroundColor: colors[marker] }]}>
         {isPending && stepNumber !== null ? (
-          <AppText variant="captionStrong" color={markerContent} maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
+          <AppText
+            variant="captionStrong"
+            color={markerContent}
+            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          >
             {stepNumber}
           </AppText>
         ) : (
@@ -52,7 +56,11 @@ export function StepRow({ step, onPress }: StepRowProps): JSX.Element {
         )}
       </View>
       <View style={layoutStyles.fill}>
-        <AppText variant={isPending ? 'body' : 'label'} color={isPending ? 'textSecondary' : 'text'} numberOfLines={3}>
+        <AppText
+          variant={isPending ? 'body' : 'label'}
+          color={isPending ? 'textSecondary' : 'text'}
+          numberOfLines={3}
+        >
           {text}
         </AppText>
         {details !== '' && (

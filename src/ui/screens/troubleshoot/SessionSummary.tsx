@@ -38,7 +38,9 @@ function SessionProgress({ view, expandedStep }: SessionSummaryProps): JSX.Eleme
 export function SessionSummary({ view, expandedStep }: SessionSummaryProps): JSX.Element {
   const { session, affectedDevices } = view;
   const hazardText = session.hazard && HAZARD_TEXTS[session.hazard];
-  const unmappedNames = affectedDevices.filter(({ source, isStep }) => !source && !isStep).map(({ name }) => name);
+  const unmappedNames = affectedDevices
+    .filter(({ source, isStep }) => !source && !isStep)
+    .map(({ name }) => name);
   const isPartlyMapped = unmappedNames.length > 0 && unmappedNames.length < affectedDevices.length;
   return (
     <>
@@ -52,7 +54,11 @@ export function SessionSummary({ view, expandedStep }: SessionSummaryProps): JSX
         />
       )}
       {hazardText && (
-        <Notice tone="danger" message={hazardText.action} detail={`${hazardText.condition}. ${hazardText.advice}`} />
+        <Notice
+          tone="danger"
+          message={hazardText.action}
+          detail={`${hazardText.condition}. ${hazardText.advice}`}
+        />
       )}
       <RecordedHazardNotices view={view} />
       {isPartlyMapped && (

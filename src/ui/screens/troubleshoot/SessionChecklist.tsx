@@ -1,5 +1,13 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useEffect, useMemo, useRef, useState, type ComponentRef, type JSX, type PropsWithChildren } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type JSX,
+  type PropsWithChildren,
+} from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -99,7 +107,12 @@ export function SessionChecklist({ hazardContext, editor, ...titles }: SessionCh
     if (step !== expandedStep) return <StepRow key={step.id} step={step} onPress={() => selectStep(step)} />;
     return (
       <FirstLayoutReporter key={step.id} onFirstLayout={scrollToStep}>
-        <StepCard view={view} step={step} editor={editor} onMark={(result) => saveAndAdvance(markStep(step.id, result))} />
+        <StepCard
+          view={view}
+          step={step}
+          editor={editor}
+          onMark={(result) => saveAndAdvance(markStep(step.id, result))}
+        />
       </FirstLayoutReporter>
     );
   }

@@ -58,5 +58,10 @@ export function DeviceLists({ lists }: { readonly lists: readonly DeviceList[] }
 }
 
 const styles = StyleSheet.create({
-  box: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.control, backgroundColor: colors.background },
+  box: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.background,
+  },
 });

@@ -17,10 +17,26 @@ import { HazardList } from './HazardList';
 import { useHazardDialogs, type HazardContext } from './useHazardDialogs';
 
 const SAFETY_RULES: readonly { icon: LucideIcon; title: string; subtitle: string }[] = [
-  { icon: Eye, title: 'Stay outside the covers', subtitle: 'You will only plug, unplug, switch, look, listen and press buttons.' },
-  { icon: Ban, title: 'Never open anything', subtitle: 'Do not remove a cover, touch a wire or fit a larger breaker.' },
-  { icon: Droplets, title: 'Dry hands, dry floor', subtitle: 'Reset a breaker once at most, standing to one side of the panel.' },
-  { icon: Zap, title: 'Treat everything as live', subtitle: 'The steps follow what was recorded, which may be wrong.' },
+  {
+    icon: Eye,
+    title: 'Stay outside the covers',
+    subtitle: 'You will only plug, unplug, switch, look, listen and press buttons.',
+  },
+  {
+    icon: Ban,
+    title: 'Never open anything',
+    subtitle: 'Do not remove a cover, touch a wire or fit a larger breaker.',
+  },
+  {
+    icon: Droplets,
+    title: 'Dry hands, dry floor',
+    subtitle: 'Reset a breaker once at most, standing to one side of the panel.',
+  },
+  {
+    icon: Zap,
+    title: 'Treat everything as live',
+    subtitle: 'The steps follow what was recorded, which may be wrong.',
+  },
 ];
 
 interface SafetyGateProps {

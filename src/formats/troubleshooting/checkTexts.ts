@@ -15,7 +15,10 @@ const JUNCTION_CHECK: CheckText = {
   fail: 'There are stains, a smell or buzzing.',
 };
 
-const UNDAMAGED = { pass: 'It looks normal, with or without power.', fail: 'It is cracked, loose, wet or scorched.' };
+const UNDAMAGED = {
+  pass: 'It looks normal, with or without power.',
+  fail: 'It is cracked, loose, wet or scorched.',
+};
 const BREAKER_RESULTS = {
   pass: 'It was on, and the power did not return.',
   fail: 'It was tripped or off, or this brought the power back.',
@@ -138,7 +141,8 @@ const TRIP_CHECKS: CheckTable = {
 };
 
 const WARMTH_CHECK: CheckText = {
-  instruction: 'Listen for buzzing, and hold a hand near it for warmth. Check that any dimmer suits its bulbs.',
+  instruction:
+    'Listen for buzzing, and hold a hand near it for warmth. Check that any dimmer suits its bulbs.',
   pass: 'It is cool and quiet, and the bulbs suit.',
   fail: 'It is warm or noisy, or a bulb is loose or unsuitable.',
 };

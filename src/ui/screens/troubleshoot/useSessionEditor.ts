@@ -32,7 +32,9 @@ export function useSessionEditor(steps: readonly SessionStep[]): SessionEditor {
 
   async function save(...edits: DocumentEdit[]): Promise<boolean> {
     if (noteEdits.length + edits.length === 0) return true;
-    const result = await store.dispatch(commitEdit(combineEdits(...noteEdits, ...edits), 'Updated troubleshooting'));
+    const result = await store.dispatch(
+      commitEdit(combineEdits(...noteEdits, ...edits), 'Updated troubleshooting'),
+    );
     const isSaved = result.status === 'saved';
     const graph = selectFeedGraph(store.getState());
     setSaveError(isSaved ? undefined : describeCommitFailure(graph, result, FORM_SAVE_FAILURE_MESSAGE));

@@ -9,13 +9,6 @@ export interface HazardText {
   readonly advice: string;
 }
 
-export const SAFETY_RULES = [
-  'You will only plug, unplug, switch, look, listen and press buttons.',
-  'Never remove a cover, touch a wire or fit a larger breaker.',
-  'Keep your hands and the floor dry. Reset a breaker once at most.',
-  'The steps follow what was recorded, which may be wrong. Treat everything as live.',
-] as const;
-
 export const HAZARD_TEXTS: Record<Hazard, HazardText> = {
   emergency: {
     condition: 'Smoke, flame, continuing sparks, a fallen wire, or someone shocked',
@@ -76,7 +69,10 @@ export function describeRecordedHazard(hazard: RecordedHazard): Omit<HazardText,
         advice: 'Flicker there can mean that it is loose. Turn both breakers off and call an electrician.',
       };
     case 'aluminum_branch':
-      return { condition: `Aluminum wire is recorded on ${formatQuotedNames(hazard.circuits)}`, advice: NO_RESET_ADVICE };
+      return {
+        condition: `Aluminum wire is recorded on ${formatQuotedNames(hazard.circuits)}`,
+        advice: NO_RESET_ADVICE,
+      };
     case 'suspect_panel':
       return {
         condition: `A Federal Pacific or Zinsco panel is recorded: ${formatQuotedNames(hazard.panels)}`,

@@ -7,12 +7,7 @@ import {
   listGfcis,
   listOtherGfcis,
 } from '../../domain/troubleshooting/relatedDevices';
-import {
-  includesReset,
-  isBreakerStep,
-  type SessionStep,
-  type SessionView,
-} from '../../domain/troubleshooting/sessionView';
+import { includesReset, type SessionStep, type SessionView } from '../../domain/troubleshooting/sessionView';
 import { isOutageSymptom } from '../../domain/troubleshooting/symptoms';
 import { getCircuitLoad } from '../../domain/wiringRules/circuitLoad';
 import { formatNameList, formatNumber } from '../text/quantityText';
@@ -36,7 +31,8 @@ export function omitEmptyLists(...lists: DeviceList[]): DeviceList[] {
 }
 
 export function listGfciCandidates(graph: FeedGraph, view: SessionView, step: SessionStep): DeviceList[] {
-  if (step.kind === 'link_circuit') return omitEmptyLists({ title: 'GFCIs in this home', devices: listGfcis(graph) });
+  if (step.kind === 'link_circuit')
+    return omitEmptyLists({ title: 'GFCIs in this home', devices: listGfcis(graph) });
   const { onCircuit, withoutCircuit } = listOtherGfcis(graph, view, step.refId);
   return omitEmptyLists(
     { title: 'GFCIs on this circuit', devices: onCircuit },
@@ -53,7 +49,8 @@ function listStepDevices(graph: FeedGraph, view: SessionView, step: SessionStep)
 function listWarnings(graph: FeedGraph, view: SessionView, step: SessionStep): string[] {
   const { session, steps, isResetAllowed } = view;
   const hasReset = isResetAllowed && includesReset(session.symptom, step);
-  const hasUnplugging = session.symptom === 'breaker_trips' && step.kind !== 'panel' && step.kind !== 'junction';
+  const hasUnplugging =
+    session.symptom === 'breaker_trips' && step.kind !== 'panel' && step.kind !== 'junction';
   const warnings: string[] = [];
   const criticalLoads = hasReset || hasUnplugging ? listCriticalLoads(graph, step) : [];
   if (criticalLoads.length > 0) {
@@ -61,7 +58,9 @@ function listWarnings(graph: FeedGraph, view: SessionView, step: SessionStep): s
     warnings.push(`Must stay on: ${names}. This step may cut its power, so arrange a backup first.`);
   }
   if (hasReset && steps.some((other) => other.id !== step.id && other.result === 'fail')) {
-    warnings.push('Another check failed. If it found damage, heat or water, or tripped again, do not reset this.');
+    warnings.push(
+      'Another check failed. If it found damage, heat or water, or tripped again, do not reset this.',
+    );
   }
   return warnings;
 }
@@ -72,7 +71,8 @@ function listHints(graph: FeedGraph, view: SessionView, step: SessionStep): stri
   const hints: string[] = [];
   if (circuit && symptom === 'breaker_trips') {
     const { totalWatts, capacityWatts } = getCircuitLoad(graph, circuit);
-    const capacityText = capacityWatts === null ? '' : `, against a limit of ${formatNumber(capacityWatts)} W`;
+    const capacityText =
+      capacityWatts === null ? '' : `, against a limit of ${formatNumber(capacityWatts)} W`;
     hints.push(
       totalWatts > 0
         ? `Recorded load: ${formatNumber(totalWatts)} W if all run at once${capacityText}.`
@@ -80,8 +80,10 @@ function listHints(graph: FeedGraph, view: SessionView, step: SessionStep): stri
     );
   }
   if (circuit?.breakerId === null) hints.push('No breaker is recorded for this circuit.');
-  if (isBreakerStep(step) && step.kind !== 'feeder' && hasUntestedTarget(graph, view, step.refId)) {
-    hints.push('This breaker is recorded but not tested, so another may serve it. Look for any tripped handle.');
+  if (step.kind === 'breaker' && hasUntestedTarget(graph, view, step.refId)) {
+    hints.push(
+      'This breaker is recorded but not tested, so another may serve it. Look for any tripped handle.',
+    );
   }
   return hints;
 }

@@ -45,7 +45,9 @@ interface StepCardProps {
 
 function StepControls({ view, step, editor, onMark }: StepCardProps): JSX.Element {
   const graph = useFeedGraph();
-  const conflict = listMapConflicts(view).find(({ workingStep, deadStep }) => step === workingStep || step === deadStep);
+  const conflict = listMapConflicts(view).find(
+    ({ workingStep, deadStep }) => step === workingStep || step === deadStep,
+  );
   const conflictText = conflict && describeConclusion(graph, view, conflict);
   return (
     <>
@@ -69,8 +71,20 @@ function StepControls({ view, step, editor, onMark }: StepCardProps): JSX.Elemen
         style={styles.note}
       />
       <View style={layoutStyles.wrap}>
-        <ActionButton label="Pass" tone="success" icon={Check} onPress={() => onMark('pass')} style={styles.wideButton} />
-        <ActionButton label="Fail" tone="danger" icon={X} onPress={() => onMark('fail')} style={styles.wideButton} />
+        <ActionButton
+          label="Pass"
+          tone="success"
+          icon={Check}
+          onPress={() => onMark('pass')}
+          style={styles.wideButton}
+        />
+        <ActionButton
+          label="Fail"
+          tone="danger"
+          icon={X}
+          onPress={() => onMark('fail')}
+          style={styles.wideButton}
+        />
         <ActionButton label="Skip" onPress={() => onMark('skip')} style={styles.button} />
       </View>
     </>
@@ -80,7 +94,11 @@ function StepControls({ view, step, editor, onMark }: StepCardProps): JSX.Elemen
 /** An expanded step. It is read-only once the session has ended. */
 export function StepCard(props: StepCardProps): JSX.Element {
   const { view, step, editor } = props;
-  const { instruction, pass, fail, warnings, deviceLists, hints } = getStepGuidance(useFeedGraph(), view, step);
+  const { instruction, pass, fail, warnings, deviceLists, hints } = getStepGuidance(
+    useFeedGraph(),
+    view,
+    step,
+  );
   const isOpen = view.session.status === 'open';
   return (
     <Card style={styles.card}>
