@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
-import { EMPTY_ENTITIES, pickEntities, type ProjectDocument } from '../domain/model/document';
+import { createEmptyEntities, pickEntities, type ProjectDocument } from '../domain/model/document';
 import type { ProjectSummary } from '../domain/model/projectSummary';
 import { SETUP_COMPLETE_INDEX, type Project } from '../domain/model/schemas';
 import { DEFAULT_SETTINGS } from '../domain/model/settings';
@@ -87,11 +87,11 @@ export const setupSlice = createSlice({
 
 export const entitiesSlice = createSlice({
   name: 'entities',
-  initialState: EMPTY_ENTITIES,
+  initialState: createEmptyEntities,
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(projectClosed, () => EMPTY_ENTITIES)
+      .addCase(projectClosed, createEmptyEntities)
       .addMatcher(isDocumentAction, (_, { payload }) => pickEntities(payload.document)),
 });
 

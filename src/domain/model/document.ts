@@ -66,20 +66,23 @@ export const RECORD_TYPES = Object.keys(COLLECTION_NAME_BY_RECORD_TYPE) as Recor
 export const ENTITY_TYPES = RECORD_TYPES.filter((type) => type !== 'session' && type !== 'step');
 export const COLLECTION_NAMES: CollectionName[] = Object.values(COLLECTION_NAME_BY_RECORD_TYPE);
 
-export const EMPTY_ENTITIES: ProjectEntities = {
-  floors: [],
-  rooms: [],
-  panels: [],
-  breakers: [],
-  circuits: [],
-  devices: [],
-  junctionBoxes: [],
-  connections: [],
-};
-const ENTITY_COLLECTION_NAMES = Object.keys(EMPTY_ENTITIES) as (keyof ProjectEntities)[];
+export function createEmptyEntities(): ProjectEntities {
+  return {
+    floors: [],
+    rooms: [],
+    panels: [],
+    breakers: [],
+    circuits: [],
+    devices: [],
+    junctionBoxes: [],
+    connections: [],
+  };
+}
+
+const ENTITY_COLLECTION_NAMES = Object.keys(createEmptyEntities()) as (keyof ProjectEntities)[];
 
 export function createEmptyDocument(project: Project): ProjectDocument {
-  return { project, ...EMPTY_ENTITIES, troubleshootSessions: [], troubleshootSteps: [] };
+  return { project, ...createEmptyEntities(), troubleshootSessions: [], troubleshootSteps: [] };
 }
 
 export function pickEntities(source: ProjectEntities): ProjectEntities {
