@@ -73,7 +73,11 @@ export function SetupScreen({ navigation }: RootScreenProps<'Setup'>): JSX.Eleme
       leading={
         <IconButton icon={ChevronLeft} label={stepIndex > 0 ? 'Previous step' : 'Back'} onPress={goBack} />
       }
-      actions={<TextButton label="Later" onPress={exitSetup} />}
+      actions={
+        <View style={styles.laterButton}>
+          <TextButton label="Later" onPress={exitSetup} />
+        </View>
+      }
       headerExtension={<StepProgress stepIndex={stepIndex} />}
       footer={
         nextStepName ? (
@@ -103,6 +107,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
     paddingBottom: spacing.md,
   },
+  laterButton: { paddingRight: spacing.xs },
   segment: { flex: 1, height: 5, borderRadius: 3, backgroundColor: colors.track },
   reachedSegment: { backgroundColor: colors.accent },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TraceDirection } from '../../../domain/feedGraph/feedNode';
 import { traceItem } from '../../../domain/feedGraph/trace';
 import type { ItemRef } from '../../../domain/model/document';
+import type { Panel } from '../../../domain/model/schemas';
 import { AppText } from '../../components/AppText';
 import { getBreakerBadges } from '../../components/BreakerBadges';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -20,6 +21,13 @@ const DIRECTION_CHOICES = [
   { value: 'upstream', label: 'What feeds this' },
   { value: 'downstream', label: 'What this feeds' },
 ] as const;
+
+function describeEmptyTrace(direction: TraceDirection, panel: Panel | undefined): string {
+  if (direction === 'downstream') return 'Nothing is recorded as getting power from this.';
+  return panel?.kind === 'main'
+    ? 'A main panel gets its power from the utility.'
+    : 'Nothing is recorded as feeding this. Tap it to add its source.';
+}
 
 interface TraceViewProps {
   readonly item: ItemRef;
@@ -60,9 +68,7 @@ export function TraceView({ item, initialDirection, header }: TraceViewProps): J
         <View style={[layoutStyles.stack, styles.footer]}>
           {treeRows.length === 1 && (
             <AppText color="textSecondary" style={layoutStyles.centeredText}>
-              {direction === 'upstream'
-                ? 'Nothing is recorded as feeding this. Tap it to add its source.'
-                : 'Nothing is recorded as getting power from this.'}
+              {describeEmptyTrace(direction, graph.panelsById.get(treeRows[0]?.row.item.id ?? ''))}
             </AppText>
           )}
           {direction === 'upstream' && <ShutoffList item={item} />}
