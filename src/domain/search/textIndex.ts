@@ -1,6 +1,8 @@
 import MiniSearch, { type SearchOptions } from 'minisearch';
 
 const MIN_FUZZY_TERM_LENGTH = 4;
+/** Two swapped letters are two edits. */
+const MAX_EDIT_DISTANCE = 2;
 
 /** Splits on punctuation and spaces, after removing apostrophes so that "kids" finds "kid's". */
 function tokenizeText(text: string): string[] {
@@ -19,12 +21,6 @@ function isWord(term: string): boolean {
   return !/\d/.test(term);
 }
 
-/** Two swapped letters are two edits, so longer words allow two. */
-function getMaxEditDistance(term: string): number {
-  if (!isWord(term) || term.length < MIN_FUZZY_TERM_LENGTH) return 0;
-  return term.length > 5 ? 2 : 1;
-}
-
 /** Returns an index whose searches ignore case and accents, and accept prefixes and typos. */
 export function createTextIndex<Entry extends { id: string }>(
   entries: readonly Entry[],
@@ -35,7 +31,6 @@ export function createTextIndex<Entry extends { id: string }>(
     boost: boostByField,
     combineWith: 'AND',
     prefix: isWord,
-    fuzzy: getMaxEditDistance,
     ...overrides,
   };
   const index = new MiniSearch<Entry>({
@@ -48,8 +43,13 @@ export function createTextIndex<Entry extends { id: string }>(
   return index;
 }
 
-/** Returns the matching IDs, best first. Typos are considered only when nothing matches as typed. */
+/** Returns the matching IDs, best first, at the smallest edit distance at which anything matches. */
 export function searchTextIndex<Entry>(index: MiniSearch<Entry>, query: string): string[] {
-  const exactResults = index.search(query, { fuzzy: false });
-  return (exactResults.length > 0 ? exactResults : index.search(query)).map((result) => String(result.id));
+  for (let editDistance = 0; editDistance <= MAX_EDIT_DISTANCE; editDistance += 1) {
+    const fuzzy = (term: string): number =>
+      isWord(term) && term.length >= MIN_FUZZY_TERM_LENGTH ? editDistance : 0;
+    const results = index.search(query, { fuzzy });
+    if (results.length > 0) return results.map((result) => String(result.id));
+  }
+  return [];
 }

@@ -15,7 +15,7 @@ export const colors = {
   accent: '#e3b341',
   link: '#6cb6ec',
   success: '#a9c23f',
-  warning: '#f0935a',
+  warning: '#f29a63',
   dangerText: '#ff8a80',
 
   primary: '#1d6caa',

@@ -2,8 +2,7 @@ import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 
 import type { ProjectDocument } from '../../../src/domain/model/document';
-import { AsyncStorageProjectStore } from '../../../src/storage/AsyncStorageProjectStore';
-import { FakeStorageBackend } from '../../fakes/FakeStorageBackend';
+import { createStoredBackend } from '../../support/storedBackend';
 
 const PREVIEW_DIRECTORY = path.join(__dirname, '../../../dev/dist');
 /** Requests to this origin are answered from `PREVIEW_DIRECTORY`, so no server runs. */
@@ -19,10 +18,7 @@ export interface PreviewOptions {
 }
 
 async function getStorageEntries(documents: readonly ProjectDocument[]) {
-  const backend = new FakeStorageBackend();
-  const store = new AsyncStorageProjectStore(backend);
-  await store.initialize();
-  for (const document of documents) await store.save(document);
+  const backend = await createStoredBackend(documents);
   return [...backend.values].map(([name, value]) => ({ name, value }));
 }
 

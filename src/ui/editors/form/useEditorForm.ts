@@ -56,7 +56,9 @@ export function useEditorForm<Values extends FieldValues>({
     values: defaultValues,
     resetOptions: { keepDirtyValues: true },
   });
-  const hasUnsavedInput = Object.keys(form.formState.dirtyFields).length > 0 && form.formState.isDirty;
+  // Reading `dirtyFields` subscribes to it, which `keepDirtyValues` requires.
+  const { isDirty, dirtyFields } = form.formState;
+  const hasUnsavedInput = isDirty && Object.keys(dirtyFields).length > 0;
 
   usePreventRemove(hasUnsavedInput && !exit, async ({ data }) => {
     const shouldDiscard = await confirm({
