@@ -26,6 +26,8 @@ export type Conclusion =
 export interface Diagnosis {
   /** The first failed step that the user has not answered with "Still not working". */
   readonly faultStep: SessionStep | undefined;
+  /** True when no step is left, or when a repeated trip makes further resets unsafe. */
+  readonly isConcluded: boolean;
   /** Most important first. */
   readonly conclusions: readonly Conclusion[];
 }
@@ -48,7 +50,7 @@ function hasTrippedAgain({ session }: SessionView, step: SessionStep): boolean {
 }
 
 /** Returns the nearest panel that feeds every mapped affected device. */
-function findSharedPanel({ affectedDevices }: SessionView): SessionStep | undefined {
+export function findSharedPanel({ affectedDevices }: SessionView): SessionStep | undefined {
   const [firstPanels, ...otherPanels] = affectedDevices
     .filter((device) => device.source && !device.isStep)
     .map((device) => listFeedPath(device.source).filter((step) => step.kind === 'panel'));
@@ -98,6 +100,7 @@ export function diagnoseSession(view: SessionView): Diagnosis {
   const isExhausted = conclusions.length === 0 && isTraceComplete(view.steps);
   return {
     faultStep,
+    isConcluded: isTraceComplete(view.steps) || conclusions.some(({ code }) => code === 'downstream_fault'),
     conclusions: [
       ...conclusions,
       ...listMapConflicts(view),

@@ -53,7 +53,8 @@ const OUTAGE_CHECKS: CheckTable = {
   },
   breaker: {
     ...BREAKER_RESULTS,
-    instruction: 'Push the handle firmly off, then on, once. It can be tripped and still look on.',
+    instruction:
+      'Push the handle firmly off, then on, once. It can be tripped and still look on. If it is off, first make sure that nobody is working on the circuit.',
   },
   feeder: {
     ...BREAKER_RESULTS,

@@ -3,7 +3,12 @@ import type { ResetOutcome, StepKind } from '../../domain/model/troubleshootSche
 import type { Conclusion } from '../../domain/troubleshooting/diagnoseSession';
 import type { LooseConnection } from '../../domain/troubleshooting/powerObservations';
 import { listProtectedDevices } from '../../domain/troubleshooting/relatedDevices';
-import { includesReset, type SessionStep, type SessionView } from '../../domain/troubleshooting/sessionView';
+import {
+  includesReset,
+  isBreakerStep,
+  type SessionStep,
+  type SessionView,
+} from '../../domain/troubleshooting/sessionView';
 import { isOutageSymptom } from '../../domain/troubleshooting/symptoms';
 import { capitalizeText, formatCount, formatNameList } from '../text/quantityText';
 import { listGfciCandidates, omitEmptyLists, type DeviceList } from './stepGuidance';
@@ -27,7 +32,7 @@ const MAX_NAME_COUNT = 4;
 const FAULT_LABEL = 'Likely fault point';
 const DAMAGE_ADVICE = 'For damage, heat, noise or water, stop using it and call an electrician.';
 const RESET_ADVICE =
-  'If the power is back and stays on, you are done. If it trips again, do not keep resetting it.';
+  'If the power is back and stays on, you are done. If it trips again, the cause is in what it feeds: do not keep resetting it.';
 
 const OUTAGE_TARGET_ADVICE: Partial<Record<StepKind, string>> = {
   outlet:
@@ -42,7 +47,7 @@ function getFaultAdvice({ session: { symptom }, isResetAllowed }: SessionView, s
     return isResetAllowed ? RESET_ADVICE : 'Do not reset it. Call an electrician.';
   if (kind === 'junction')
     return 'Do not open it. Turn its breaker off if the panel is dry and cool, and call an electrician now.';
-  if (kind === 'breaker' || kind === 'feeder') return 'Do not touch the panel. Call an electrician now.';
+  if (isBreakerStep(step)) return 'Do not touch the panel. Call an electrician now.';
   if (kind === 'panel') {
     return symptom === 'flickering'
       ? 'The supply to the house may be loose. Call your utility’s emergency line.'
@@ -72,6 +77,18 @@ function describeFault(graph: FeedGraph, view: SessionView, step: SessionStep): 
     advice: getFaultAdvice(view, step),
     deviceLists: isGfciSearch ? listGfciCandidates(graph, view, step) : [],
   };
+}
+
+function getUnrepairedAdvice(view: SessionView, step: SessionStep): string {
+  if (step.resetOutcome === 'not_latched') {
+    return 'It will not latch, and nothing before it was found off. Call an electrician to check it and its supply.';
+  }
+  if (includesReset(view.session.symptom, step)) {
+    return 'It was tripped or off, and the problem remains. If it will not stay on, the cause is in what it feeds. Leave it off and call an electrician.';
+  }
+  return step.kind === 'panel' || step.kind === 'junction' || isBreakerStep(step)
+    ? getFaultAdvice(view, step)
+    : 'It failed its check and the problem remains. Stop using it and call an electrician.';
 }
 
 function getDownstreamAdvice({ isResetAllowed }: SessionView, { resetOutcome }: SessionStep): string {
@@ -111,7 +128,7 @@ function describeLooseConnection({ startStep, innerSteps, deadItems }: LooseConn
   );
   return {
     label: 'Suspect a loose connection',
-    title: startName ? `Between ${startName} and ${deadNames}` : `At or before ${deadNames}`,
+    title: startName ? `From ${startName} to ${deadNames}` : `At or before ${deadNames}`,
     advice: `It can be at either end${innerNames && `, at ${innerNames}`}, or in the wiring between. Open nothing, and call an electrician.`,
   };
 }
@@ -140,10 +157,7 @@ export function describeConclusion(
     case 'unrepaired_fault':
       return {
         ...describeFault(graph, view, conclusion.step),
-        advice:
-          conclusion.step.resetOutcome === 'not_latched'
-            ? 'It will not latch, and nothing before it was found off. Call an electrician to check it and its supply.'
-            : 'It failed its check and the problem remains. Stop using it and call an electrician.',
+        advice: getUnrepairedAdvice(view, conclusion.step),
       };
     case 'loose_connection':
       return describeLooseConnection(conclusion);

@@ -27,7 +27,11 @@ export function OptionChips<Value extends string>({
   return (
     <View style={layoutStyles.tightStack}>
       <AppText variant="caption">{question}</AppText>
-      <View role="radiogroup" aria-label={question} style={layoutStyles.wrap}>
+      <View
+        role="radiogroup"
+        aria-label={question}
+        style={[styles.choices, choices.length <= 2 && styles.sideBySide]}
+      >
         {choices.map((choice) => {
           const isSelected = choice.value === value;
           const Icon = isSelected ? CircleDot : Circle;
@@ -40,12 +44,13 @@ export function OptionChips<Value extends string>({
               onPress={() => onChange(isSelected ? null : choice.value)}
               style={({ pressed }) => [
                 styles.chip,
-                choices.length > 2 && styles.fullWidth,
                 isSelected && styles.selected,
                 pressed && layoutStyles.pressed,
               ]}
             >
-              <Icon size={18} color={isSelected ? colors.accent : colors.textSecondary} />
+              <View>
+                <Icon size={18} color={isSelected ? colors.accent : colors.textSecondary} />
+              </View>
               <AppText variant="label" style={styles.label}>
                 {choice.label}
               </AppText>
@@ -58,20 +63,22 @@ export function OptionChips<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  choices: { gap: spacing.sm },
+  sideBySide: { flexDirection: 'row' },
   chip: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
+    minWidth: 104,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.control,
   },
-  fullWidth: { width: '100%' },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   label: { flexShrink: 1, fontSize: 15 },
 });

@@ -19,7 +19,7 @@ import { useHazardDialogs, type HazardContext } from './useHazardDialogs';
 const SAFETY_RULES: readonly { icon: LucideIcon; title: string; subtitle: string }[] = [
   {
     icon: Eye,
-    title: 'Stay outside the covers',
+    title: 'No tools needed',
     subtitle: 'You will only plug, unplug, switch, look, listen and press buttons.',
   },
   {

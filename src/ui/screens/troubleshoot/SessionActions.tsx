@@ -11,7 +11,6 @@ import { layoutStyles } from '../../theme/layoutStyles';
 interface SessionActionsProps {
   readonly session: TroubleshootSession;
   readonly diagnosis: Diagnosis;
-  readonly isTraceComplete: boolean;
   readonly onEdit: (edit: DocumentEdit) => void;
   readonly onShare: () => void;
 }
@@ -19,8 +18,7 @@ interface SessionActionsProps {
 /** The main actions for the state of the session. There are none while steps remain and none has failed. */
 export function SessionActions({
   session,
-  diagnosis: { faultStep },
-  isTraceComplete,
+  diagnosis: { faultStep, isConcluded },
   onEdit,
   onShare,
 }: SessionActionsProps): JSX.Element | null {
@@ -35,7 +33,7 @@ export function SessionActions({
       </View>
     );
   }
-  if (!faultStep && !isTraceComplete) return null;
+  if (!faultStep && !isConcluded) return null;
   return (
     <View style={layoutStyles.wrap}>
       {faultStep && (

@@ -15,7 +15,11 @@ import { writePdfFile } from '../../../app/pdfThunks';
 import type { DocumentEdit } from '../../../domain/edits/editResult';
 import { diagnoseSession } from '../../../domain/troubleshooting/diagnoseSession';
 import { markStep } from '../../../domain/troubleshooting/sessionEdits';
-import { findNextStep, isTraceComplete, type SessionStep } from '../../../domain/troubleshooting/sessionView';
+import {
+  findNextStep,
+  type SessionStep,
+  type SessionView,
+} from '../../../domain/troubleshooting/sessionView';
 import { layOutSessionPdf } from '../../../formats/pdf/sessionPdf';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -30,21 +34,23 @@ import { ConclusionCard } from './ConclusionCard';
 import { EndSessionButton } from './EndSessionButton';
 import { HazardButton } from './HazardButton';
 import { SessionActions } from './SessionActions';
-import { SessionSummary } from './SessionSummary';
+import { SessionNotices } from './SessionNotices';
+import { SessionProgress } from './SessionProgress';
 import { StepCard } from './StepCard';
 import { StepList } from './StepList';
 import { StepRow } from './StepRow';
 import type { HazardContext } from './useHazardDialogs';
 import type { SessionEditor } from './useSessionEditor';
 
-/** Leaves the progress bar or the previous step visible above the expanded step. */
-const EXPANDED_STEP_OFFSET = 110;
+/** Leaves the previous step visible above the expanded step. */
+const EXPANDED_STEP_OFFSET = 72;
 /** Keeps the note field and the result buttons above the keyboard and the footer. */
 const FOCUSED_NOTE_OFFSET = 160;
 
 interface SessionChecklistProps {
   readonly title: string;
   readonly subtitle: string;
+  readonly view: SessionView;
   readonly hazardContext: HazardContext;
   readonly editor: SessionEditor;
 }
@@ -62,8 +68,12 @@ function FirstLayoutReporter({
   return <View onLayout={reportLayout}>{children}</View>;
 }
 
-export function SessionChecklist({ hazardContext, editor, ...titles }: SessionChecklistProps): JSX.Element {
-  const { view } = hazardContext;
+export function SessionChecklist({
+  view,
+  hazardContext,
+  editor,
+  ...titles
+}: SessionChecklistProps): JSX.Element {
   const { session, steps } = view;
   const dispatch = useAppDispatch();
   const { activeKey, shareFile } = useFileSharing();
@@ -72,7 +82,7 @@ export function SessionChecklist({ hazardContext, editor, ...titles }: SessionCh
   const [selectedStepId, setSelectedStepId] = useState<string>();
   const diagnosis = useMemo(() => diagnoseSession(view), [view]);
 
-  const isSearching = session.status === 'open' && !diagnosis.faultStep;
+  const isSearching = session.status === 'open' && !diagnosis.faultStep && !diagnosis.isConcluded;
   const expandedStep =
     steps.find(({ id }) => id === selectedStepId) ?? (isSearching ? findNextStep(steps) : undefined);
   const hasExpandedStep = expandedStep !== undefined;
@@ -133,7 +143,6 @@ export function SessionChecklist({ hazardContext, editor, ...titles }: SessionCh
           <SessionActions
             session={session}
             diagnosis={diagnosis}
-            isTraceComplete={isTraceComplete(steps)}
             onEdit={saveAndAdvance}
             onShare={sharePdf}
           />
@@ -141,13 +150,14 @@ export function SessionChecklist({ hazardContext, editor, ...titles }: SessionCh
         </>
       }
     >
+      {session.status === 'open' && <SessionProgress view={view} expandedStep={expandedStep} />}
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={FOCUSED_NOTE_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layoutStyles.screenPadding, styles.content]}
       >
-        <SessionSummary view={view} expandedStep={expandedStep} />
+        <SessionNotices view={view} isSearching={isSearching} onSelectStep={selectStep} />
         {diagnosis.conclusions.map((conclusion, conclusionIndex) => (
           <ConclusionCard key={conclusionIndex} view={view} conclusion={conclusion} editor={editor} />
         ))}
@@ -164,6 +174,6 @@ export function SessionChecklist({ hazardContext, editor, ...titles }: SessionCh
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
+  content: { gap: spacing.sm, paddingTop: spacing.sm },
   spinner: { width: MIN_TOUCH_SIZE },
 });

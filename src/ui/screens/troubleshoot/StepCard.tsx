@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import type { JSX } from 'react';
+import { useMemo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StepKind, StepResult } from '../../../domain/model/troubleshootSchemas';
@@ -53,7 +53,7 @@ function StepControls({ view, step, editor, onMark }: StepCardProps): JSX.Elemen
     <>
       {isOutageSymptom(view.session.symptom) && canObservePower(step) && (
         <OptionChips
-          question={POWER_QUESTIONS[step.kind] ?? 'Does it work? Having no power is not a Fail.'}
+          question={POWER_QUESTIONS[step.kind] ?? 'Does it work? No power is not a Fail.'}
           choices={POWER_CHOICES}
           value={step.powerObservation}
           onChange={(value) => editor.save(updateStep(step.id, { powerObservation: value ?? 'unknown' }))}
@@ -94,10 +94,10 @@ function StepControls({ view, step, editor, onMark }: StepCardProps): JSX.Elemen
 /** An expanded step. It is read-only once the session has ended. */
 export function StepCard(props: StepCardProps): JSX.Element {
   const { view, step, editor } = props;
-  const { instruction, pass, fail, warnings, deviceLists, hints } = getStepGuidance(
-    useFeedGraph(),
-    view,
-    step,
+  const graph = useFeedGraph();
+  const { instruction, pass, fail, warnings, deviceLists, hints } = useMemo(
+    () => getStepGuidance(graph, view, step),
+    [graph, view, step],
   );
   const isOpen = view.session.status === 'open';
   return (

@@ -36,7 +36,7 @@ function SessionStages({ view }: { readonly view: SessionView }): JSX.Element {
       />
     );
   }
-  return <SessionChecklist {...titles} hazardContext={hazardContext} editor={editor} />;
+  return <SessionChecklist {...titles} view={view} hazardContext={hazardContext} editor={editor} />;
 }
 
 export function TroubleshootSessionScreen({
