@@ -3,6 +3,7 @@ import type { Settings } from '../../../domain/model/settings';
 import { createFileName } from '../../fileName';
 import { formatDate } from '../../text/dateText';
 import { joinDetails } from '../../text/quantityText';
+import { TEST_BEFORE_TOUCHING } from '../../text/shutoffText';
 import { paginateBlocks, type Block } from './pagination';
 import { PAGE_MARGIN, PAPER_COLORS, PAPER_SIZES, type Size } from './paper';
 import { drawLines, drawRule, translateShapes, type Shape } from './shapes';
@@ -23,7 +24,7 @@ export interface PdfDocument {
   readonly pages: readonly (readonly Shape[])[];
 }
 
-export const SAFETY_NOTICE = 'This shows what was recorded, which may be wrong. Test before touching.';
+export const SAFETY_NOTICE = `This shows what was recorded, which may be wrong. ${TEST_BEFORE_TOUCHING}`;
 
 const FOOTER_HEIGHT = 26;
 const FOOTER_STYLE = { fontSize: 7.5, color: PAPER_COLORS.muted };
@@ -35,17 +36,21 @@ export function getContentSize({ settings }: PdfContext): Size {
   return { width: width - 2 * PAGE_MARGIN, height: height - 2 * PAGE_MARGIN - FOOTER_HEIGHT };
 }
 
+/** Returns "Prepared Jan 4, 2027 by Acme Electric". */
+export function formatByline({ settings, createdAt }: PdfContext): string {
+  const preparerName = settings.preparerName.trim();
+  return `Prepared ${formatDate(createdAt)}${preparerName && ` by ${preparerName}`}`;
+}
+
 /** Returns the heading of a first page: `title`, then the project, address, date and preparer. */
 export function createTitleBlocks(context: PdfContext, title: string): Block[] {
-  const { project, settings, createdAt } = context;
+  const { project } = context;
   const { width } = getContentSize(context);
-  const preparerName = settings.preparerName.trim();
-  const byline = `Prepared ${formatDate(createdAt)}${preparerName && ` by ${preparerName}`}`;
   return [
     ...createParagraph(styleText(title, 'title'), width),
     ...createParagraph(styleText(joinDetails(project.name, project.addressLabel), 'subtitle'), width),
     createSpacer(1),
-    ...createParagraph(styleText(byline, 'caption'), width),
+    ...createParagraph(styleText(formatByline(context), 'caption'), width),
     { height: 8, shapes: [drawRule(6, width, PAPER_COLORS.ink, 2)] },
   ];
 }

@@ -27,14 +27,30 @@ function findPageEnd(blocks: readonly Block[], startIndex: number, pageHeight: n
   return blocks.length;
 }
 
+/** Returns the index of the first block of each page. */
+export function listPageStarts(blocks: readonly Block[], pageHeight: number): number[] {
+  const startIndexes: number[] = [];
+  for (let index = 0; index < blocks.length; index = findPageEnd(blocks, index, pageHeight)) {
+    startIndexes.push(index);
+  }
+  return startIndexes;
+}
+
 /** Returns one drawing for each page. */
 export function paginateBlocks(blocks: readonly Block[], pageHeight: number): Drawing[] {
-  const pages: Drawing[] = [];
-  for (let startIndex = 0; startIndex < blocks.length;) {
-    const endIndex = findPageEnd(blocks, startIndex, pageHeight);
+  return listPageStarts(blocks, pageHeight).map((startIndex, pageIndex, startIndexes) => {
     const header = blocks[startIndex]?.continuationHeader;
-    pages.push(stackDrawings([...(header ? [header] : []), ...blocks.slice(startIndex, endIndex)]));
-    startIndex = endIndex;
-  }
-  return pages;
+    return stackDrawings([
+      ...(header ? [header] : []),
+      ...blocks.slice(startIndex, startIndexes[pageIndex + 1]),
+    ]);
+  });
+}
+
+export function measureBlocks(blocks: readonly Block[]): number {
+  return blocks.reduce((height, block) => height + block.height, 0);
+}
+
+export function startNewPage(blocks: readonly Block[]): Block[] {
+  return blocks.map((block, index) => (index === 0 ? { ...block, startsPage: true } : block));
 }

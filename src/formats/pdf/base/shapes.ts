@@ -1,5 +1,5 @@
 import { PAPER_COLORS, type Size } from './paper';
-import { getLineHeight, type StyledText } from './textLayout';
+import { getLineHeight, measureLines, type StyledText } from './textLayout';
 
 // A page is a list of positioned shapes. The PDF and the on-screen preview both draw that list, so no
 // browser engine decides where a line or a page breaks.
@@ -48,6 +48,16 @@ export function drawLines(
     top += lineHeight;
     return { kind: 'text', x, y: baseline, text, style, anchor };
   });
+}
+
+/** Draws `lines` at the middle height of `bounds`. */
+export function drawCenteredLines(
+  lines: readonly StyledText[],
+  bounds: Bounds,
+  anchor: TextAnchor = 'middle',
+): Shape[] {
+  const x = bounds.x + bounds.width * { start: 0, middle: 0.5, end: 1 }[anchor];
+  return drawLines(lines, { x, y: bounds.y + (bounds.height - measureLines(lines)) / 2 }, anchor);
 }
 
 export function drawRule(

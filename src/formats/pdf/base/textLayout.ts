@@ -11,6 +11,8 @@ export interface StyledText {
 
 const LINE_HEIGHT_RATIO = 1.25;
 const ELLIPSIS = '…';
+/** Matches a control character, which includes a line break, and a run of spaces. */
+const IRREGULAR_SPACING = /\p{Cc}|\s\s/u;
 /** Android substitutes Roboto for Helvetica, and some of its glyphs are wider. */
 const FONT_WIDTH_TOLERANCE = 1.05;
 
@@ -91,6 +93,9 @@ function splitWords(text: string): string[] {
 export function wrapText(text: string, style: TextStyle, maxWidth: number): StyledText[] {
   const trimmedText = text.trim();
   if (trimmedText === '') return [];
+  if (!IRREGULAR_SPACING.test(trimmedText) && measureText(trimmedText, style) <= maxWidth) {
+    return [{ text: trimmedText, style }];
+  }
   return trimmedText
     .split(/\r\n?|\n/)
     .flatMap((paragraph) => {
@@ -106,4 +111,16 @@ export function truncateText(text: string, style: TextStyle, maxWidth: number): 
   if (measureText(line, style) <= maxWidth) return { text: line, style };
   const [prefix = ''] = fillLines([...line], '', style, maxWidth - measureText(ELLIPSIS, style));
   return { text: prefix.trimEnd() + ELLIPSIS, style };
+}
+
+/** Like `wrapText`, but ends with an ellipsis after `maxLineCount` lines. For a space that cannot continue. */
+export function wrapTextWithLimit(
+  { text, style }: StyledText,
+  maxWidth: number,
+  maxLineCount: number,
+): StyledText[] {
+  const lines = wrapText(text, style, maxWidth);
+  if (lines.length <= maxLineCount) return lines;
+  const remainingText = lines.slice(maxLineCount - 1).map((line) => line.text);
+  return [...lines.slice(0, maxLineCount - 1), truncateText(remainingText.join(' '), style, maxWidth)];
 }
