@@ -36,6 +36,9 @@ const DEVICE_TYPES: PatternTable<DeviceType> = [
   ['other', /^(?:other|device)$/i],
 ];
 
+const LOCATION_WORD_PATTERN =
+  / (?:above|after|at|behind|below|beside|by|for|from|near|next to|of|over|under) /i;
+
 function findMatch<Value>(table: PatternTable<Value>, text: string): Value | undefined {
   return table.find(([, pattern]) => pattern.test(text))?.[0];
 }
@@ -68,8 +71,10 @@ export function parseBreakerRole(text: string): Breaker['role'] | undefined {
   return findMatch(BREAKER_ROLES, text);
 }
 
+/** Ignores the words that only say where the device is: "Outlet by the switch" is an outlet. */
 export function parseDeviceType(text: string): DeviceType | undefined {
-  return findMatch(DEVICE_TYPES, text.replace(/_/g, ' '));
+  const [subject = ''] = text.replace(/_/g, ' ').split(LOCATION_WORD_PATTERN);
+  return findMatch(DEVICE_TYPES, subject);
 }
 
 export function parseBoolean(text: string): boolean | undefined {

@@ -3,7 +3,7 @@ import type { Panel } from '../../domain/model/schemas';
 
 /** Returns the form in which two names are compared: case and spacing are ignored. */
 export function getNameKey(name: string): string {
-  return name.normalize('NFC').toLowerCase().replace(/\s+/g, ' ').trim();
+  return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
 }
 
 /** A spreadsheet identifies a panel by name, so a repeated name gets a suffix: "Garage (2)". */

@@ -44,7 +44,7 @@ export function describeTableError(error: TableError): { title: string; message:
 export function describeRowIssue(issue: RowIssue): string {
   switch (issue.code) {
     case 'title_row':
-      return 'A title.';
+      return 'A title or a divider.';
     case 'heading_row':
       return 'Column headings.';
     case 'empty_slot':

@@ -84,7 +84,7 @@ function parsePoles(text: string): PoleNotations | undefined {
 
 /** Parses a breaker number as people write it. `isPrefixNumbered` selects "P1" as the prefix of "P1-3". */
 export function parseSlotNotation(cell: string, isPrefixNumbered = false): SlotNotation {
-  const trimmedCell = cell.replace(/\s+/g, ' ').trim();
+  const trimmedCell = cell.normalize('NFKC').replace(/\s+/g, ' ').trim();
   if (isUnknownValue(trimmedCell)) return { kind: 'unknown' };
   if (trimmedCell.length > MAX_NOTATION_LENGTH) return { kind: 'unreadable' };
   if (/^main(?: breaker| disconnect)?$/i.test(trimmedCell)) return { kind: 'main' };

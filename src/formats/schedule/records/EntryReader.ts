@@ -24,7 +24,7 @@ export class EntryReader {
   readValue<Value>(meaning: ColumnMeaning, parse: (text: string) => Value | undefined): Value | undefined {
     const text = this.getText(meaning);
     if (isUnknownValue(text)) return undefined;
-    const value = parse(text);
+    const value = parse(text.normalize('NFKC'));
     if (value === undefined) {
       this.keepInNotes(meaning);
       this.addCaveat({ code: 'value_unreadable', fieldName: getFieldName(meaning), text });

@@ -8,8 +8,10 @@ import {
   parseBreakerType,
   parsePoleCount,
 } from '../cellValues';
+import type { RowIssue, RowOutcome } from '../RowLog';
 import { quoteText } from '../scheduleText';
 import { EntryReader } from './EntryReader';
+import type { ImportContext } from './ImportContext';
 import type { LocatedEntry } from './locateEntries';
 import type { Placement } from './ProjectDraft';
 
@@ -63,4 +65,13 @@ export function hasSamePlacement(first: Placement, second: Placement): boolean {
   return (
     first.slot === second.slot && first.slotPosition === second.slotPosition && first.poles === second.poles
   );
+}
+
+export function reportRow(
+  row: BreakerRow,
+  outcome: RowOutcome,
+  issue: RowIssue,
+  { rowLog }: ImportContext,
+): undefined {
+  for (const { entry } of row.readers) rowLog.addReport(entry, outcome, issue);
 }

@@ -20,7 +20,9 @@ const PAIRINGS: Partial<Record<SlotPosition, { second: SlotPosition; pair: SlotP
 
 /** Ignores a trailing mark of the pole: "Dryer (L2)", "Dryer cont.". */
 function getLoadKey({ description }: BreakerRow): string {
-  return getNameKey(description).replace(/ \(?(?:l[12]|leg [12ab]|pole [12]|cont(?:inued|\.)?)\)?$/, '');
+  return getNameKey(description)
+    .replace(/\.$/, '')
+    .replace(/ \(?(?:l[12]|leg [12ab]|pole [12]|cont(?:inued|\.)?)\)?$/, '');
 }
 
 function getPlacementKey({ slot, slotPosition, poles }: Placement): string {

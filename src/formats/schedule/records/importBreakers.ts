@@ -1,30 +1,20 @@
 import { groupByKey } from '../../../domain/collections';
+import { listFeedingBreakers } from '../../../domain/feedGraph/queries';
 import { MAX_BREAKER_LABEL_LENGTH } from '../../../domain/model/limits';
-import { createBreaker } from '../../../domain/model/recordFactories';
 import type { Breaker } from '../../../domain/model/schemas';
-import { BREAKER_TYPE_NAMES } from '../../text/breakerText';
-import { formatAmps } from '../../text/quantityText';
 import { isBlankLabel, parseBreakerRole } from '../cellValues';
 import type { DecisionOption } from '../DecisionLog';
-import { getNameKey } from '../panelNames';
-import type { RowIssue, RowOutcome } from '../RowLog';
+import { getNameKey, getUniqueNamesByPanelId } from '../panelNames';
 import { quoteText, shortenText } from '../scheduleText';
 import { parseSlotNotation } from '../slotNotation';
 import type { Entry } from '../table/readEntries';
-import {
-  formatBreakerReference,
-  getRowNumberText,
-  hasSamePlacement,
-  readBreakerRow,
-  type BreakerRow,
-} from './breakerRows';
+import { getRowNumberText, readBreakerRow, reportRow, type BreakerRow } from './breakerRows';
 import { combineRows } from './combineRows';
-import { mergeNotes } from './EntryReader';
 import type { ImportContext } from './ImportContext';
 import { locateEntries, type LocatedEntry } from './locateEntries';
+import { addOrUpdateBreaker, type StatedFields } from './mergeBreaker';
 import { resolveFeeds } from './resolveFeeds';
 
-type StatedFields = Partial<Pick<Breaker, 'label' | 'amps' | 'type' | 'role'>>;
 type BreakerUse = Breaker['role'] | 'main' | 'blank';
 
 const USE_OPTIONS: readonly DecisionOption<BreakerUse>[] = [
@@ -34,15 +24,6 @@ const USE_OPTIONS: readonly DecisionOption<BreakerUse>[] = [
   { value: 'main', label: 'The main breaker' },
   { value: 'blank', label: 'An empty slot' },
 ];
-
-function reportRow(
-  row: BreakerRow,
-  outcome: RowOutcome,
-  issue: RowIssue,
-  { rowLog }: ImportContext,
-): undefined {
-  for (const { entry } of row.readers) rowLog.addReport(entry, outcome, issue);
-}
 
 /** Returns the use that the label of `row` implies, when no column states one. */
 function inferUse(row: BreakerRow, { decisions }: ImportContext): BreakerUse | undefined {
@@ -76,114 +57,19 @@ function getStatedFields(row: BreakerRow, use: Exclude<BreakerUse, 'blank'> | un
   };
 }
 
-function describeFields({ label, amps, type, role }: StatedFields | Breaker, unitsLabel: string): string {
-  const parts = [
-    label && quoteText(label),
-    amps && formatAmps(amps, unitsLabel),
-    type && BREAKER_TYPE_NAMES[type].replace('Standard', 'standard'),
-    role !== 'branch' && role,
-  ];
-  return parts.filter(Boolean).join(', ');
-}
-
-/** Fills the gaps in `recorded`. A recorded value is replaced only when the user chooses that. */
-function updateBreaker(
-  recorded: Breaker,
-  row: BreakerRow,
-  fields: StatedFields,
-  context: ImportContext,
-): Breaker | undefined {
-  const { label = recorded.label, amps = recorded.amps, type = recorded.type, role = recorded.role } = fields;
-  const isSameLabel = getNameKey(label) === getNameKey(recorded.label);
-  const isContradicted =
-    (recorded.label !== '' && !isSameLabel) ||
-    (recorded.amps !== null && amps !== recorded.amps) ||
-    type !== recorded.type ||
-    role !== recorded.role;
-  if (isContradicted) {
-    const recordedText = describeFields(recorded, context.settings.unitsLabel);
-    const choice = context.decisions.inferValue<'keep' | 'replace'>(
-      {
-        id: `breakerConflict:${recorded.id}`,
-        topic: 'wiring',
-        title: `The sheet differs on ${formatBreakerReference(row.panel, recorded)}`,
-        options: [
-          { value: 'keep', label: 'Keep what is recorded', detail: recordedText },
-          {
-            value: 'replace',
-            label: 'Use the sheet',
-            detail: describeFields(fields, context.settings.unitsLabel),
-          },
-        ],
-      },
-      'keep',
+/** False when `row` names a fed panel that does not exist, or that is recorded with another feed. */
+function canApplyFedPanels(row: BreakerRow, { draft }: ImportContext): boolean {
+  const recordedNames = getUniqueNamesByPanelId(draft.recorded.panels);
+  const occupants = draft.listOccupants(row.panel.id, row.placement);
+  return listLines(row, 'fedPanels').every((fedName) => {
+    const panel = [...draft.panels.values()].find(
+      ({ id, name }) => getNameKey(recordedNames.get(id) ?? name) === getNameKey(fedName),
     );
-    if (choice === 'keep')
-      return reportRow(row, 'rejected', { code: 'differs_from_record', recordedText }, context);
-  }
-  const notes = mergeNotes(
-    recorded.notes,
-    row.readers.flatMap((reader) => reader.notes),
-  );
-  if (!isContradicted && isSameLabel && amps === recorded.amps && notes === recorded.notes) {
-    return reportRow(row, 'skipped', { code: 'already_recorded' }, context);
-  }
-  return { ...recorded, label, amps, type, role, notes };
-}
-
-/** Removes the match from `unmatchedBreakers`, so that two rows never update one breaker. */
-function takeRecordedBreaker(
-  row: BreakerRow,
-  fields: StatedFields,
-  unmatchedBreakers: Set<Breaker>,
-): Breaker | undefined {
-  const match = [...unmatchedBreakers].find((breaker) => {
-    if ((breaker.type === 'main') !== (fields.type === 'main')) return false;
-    if (row.placement.slot !== null) return hasSamePlacement(breaker, row.placement);
+    if (!panel || !recordedNames.has(panel.id)) return panel !== undefined;
     return (
-      breaker.type === 'main' ||
-      (breaker.slot === null && getNameKey(breaker.label) === getNameKey(fields.label ?? ''))
+      row.placement.slot === null ||
+      listFeedingBreakers(draft.recorded, panel.id).some((feeder) => occupants.includes(feeder))
     );
-  });
-  if (match) unmatchedBreakers.delete(match);
-  return match;
-}
-
-function findObstacle(
-  { panel, placement, poleCount }: BreakerRow,
-  fields: StatedFields,
-  context: ImportContext,
-): RowIssue | undefined {
-  const { draft, settings } = context;
-  if (poleCount === 1 && placement.poles === 2) return { code: 'pole_count_mismatch' };
-  if (placement.poles === 2 && (placement.slot ?? 0) + 2 > panel.slotCount) {
-    return { code: 'slot_out_of_range', slotCount: panel.slotCount };
-  }
-  const occupant = draft.listOccupants(panel.id, placement).find(Boolean);
-  if (occupant) return { code: 'slot_occupied', breakerName: formatBreakerReference(panel, occupant) };
-  if (fields.type !== 'main') return undefined;
-  if (draft.listBreakers(panel.id).some(({ type }) => type === 'main')) return { code: 'duplicate_main' };
-  if (panel.hasMainBreaker === false) return { code: 'differs_from_record', recordedText: 'no main breaker' };
-  if (!panel.mainAmps || !fields.amps || panel.mainAmps === fields.amps) return undefined;
-  return {
-    code: 'differs_from_record',
-    recordedText: `a main of ${formatAmps(panel.mainAmps, settings.unitsLabel)}`,
-  };
-}
-
-function addBreaker(row: BreakerRow, fields: StatedFields, context: ImportContext): Breaker | undefined {
-  const obstacle = findObstacle(row, fields, context);
-  if (obstacle) return reportRow(row, 'rejected', obstacle, context);
-  const notes = mergeNotes(
-    '',
-    row.readers.flatMap((reader) => reader.notes),
-  );
-  return createBreaker({
-    id: context.draft.createId(),
-    panelId: row.panel.id,
-    ...row.placement,
-    ...fields,
-    notes,
   });
 }
 
@@ -200,9 +86,8 @@ function importRow(
       ? reportRow(row, 'rejected', { code: 'blank_with_amps', slotText: getRowNumberText(row) }, context)
       : reportRow(row, 'skipped', { code: 'empty_slot' }, context);
   }
-  const fields = getStatedFields(row, use);
-  const recorded = takeRecordedBreaker(row, fields, unmatchedBreakers);
-  const breaker = recorded ? updateBreaker(recorded, row, fields, context) : addBreaker(row, fields, context);
+  if (!canApplyFedPanels(row, context)) row.readers[0].reportUnusedValue('fedPanels');
+  const breaker = addOrUpdateBreaker(row, getStatedFields(row, use), unmatchedBreakers, context);
   if (!breaker) return undefined;
   if (breaker.type === 'main') {
     draft.panels.set(row.panel.id, {

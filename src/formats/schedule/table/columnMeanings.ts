@@ -77,6 +77,8 @@ function correctByContent(columns: readonly Column[]): void {
   for (const column of filterColumns(columns, 'label')) {
     if (holdsNumbers(column) && !/label|name|desc/i.test(column.heading)) column.meaning = 'notes';
   }
+  // Without one of its number columns, a two-sided schedule would put one side's labels on the other's slots.
+  if (isTwoSided(columns)) return;
   for (const column of filterColumns(columns, 'slot').reverse()) {
     const otherColumns = filterColumns(columns, 'slot').filter((other) => other !== column);
     if (!otherColumns.some((other) => holdsSlots(other) && !holdsRatings(other))) continue;
@@ -148,8 +150,10 @@ function confirmSlotColumn(
   decisions: DecisionLog,
 ): boolean {
   const headedColumns = filterColumns(columns, 'slot');
-  if (headedColumns.length === 1 || isTwoSided(columns)) return true;
-  const candidates = headedColumns.length > 0 ? headedColumns : likelyColumns;
+  const labelHeadings = filterColumns(columns, 'label').map(({ heading }) => getNameKey(heading));
+  const repeatsLabelHeading = new Set(labelHeadings).size < labelHeadings.length;
+  if ((headedColumns.length === 1 && !repeatsLabelHeading) || isTwoSided(columns)) return true;
+  const candidates = headedColumns.length > 1 ? headedColumns : [...headedColumns, ...likelyColumns];
   if (candidates.length === 0) return true;
   const answer = decisions.askQuestion({
     id: 'slotColumn',

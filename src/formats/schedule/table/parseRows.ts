@@ -32,6 +32,7 @@ const DELIMITER_DECISION: DecisionSpec = {
 /** A ZIP archive (.xlsx, .ods, .numbers), a compound file (.xls), or a spreadsheet saved as markup. */
 const WORKBOOK_PATTERN = /^(?:PK\u0003\u0004|\uFFFD+\u0011.{0,3}\u001a|\s{0,9}<(?:\?xml|html|!doctype))/i;
 const MARKDOWN_RULE_PATTERN = /^[ |:]*-[ :-]*\|[ |:-]*$/m;
+const CODE_FENCE_PATTERN = /^```\w*$/gm;
 
 function findTextError(text: string): TableError | undefined {
   if (WORKBOOK_PATTERN.test(text)) return { code: 'workbook' };
@@ -85,7 +86,10 @@ export function parseRows(sourceText: string, decisions: DecisionLog): ParsedRow
   const textError = findTextError(sourceText);
   if (textError) return { status: 'rejected', error: textError };
 
-  const normalizedText = sourceText.replace(/^\uFEFF/, '').replace(/\r{1,2}\n|\r/g, '\n');
+  const normalizedText = sourceText
+    .replace(/^\uFEFF/, '')
+    .replace(/\r{1,2}\n|\r/g, '\n')
+    .replace(CODE_FENCE_PATTERN, '');
   const isMarkdown = MARKDOWN_RULE_PATTERN.test(normalizedText.slice(0, SAMPLE_LENGTH));
   const text = isMarkdown ? removeMarkdown(normalizedText) : normalizedText;
   const { data, errors } = splitCells(text, decisions.inferValue(DELIMITER_DECISION, guessDelimiter(text)));

@@ -32,6 +32,7 @@ const UNUSED_MEANINGS: Record<ListKind, readonly ColumnMeaning[]> = {
   devices: ['notes', 'role', 'fedPanels'],
 };
 const PANEL_TITLE_PATTERN = /\b(?:(?:sub-? ?)?panel|load cent(?:er|re))\b|^\W*sub\W*$/i;
+const RULE_CELL_PATTERN = /^[-=_: ]*$/;
 const MAX_TITLE_LENGTH = 60;
 
 const EXTRA_CELLS_DECISION: DecisionSpec<'exclude' | 'include'> = {
@@ -153,6 +154,10 @@ export function readEntries(rows: readonly RowSource[], decisions: DecisionLog, 
   let sectionName: string | undefined;
   let sectionStartIndex = 0;
   for (const row of dataRows) {
+    if (row.cells.every((cell) => RULE_CELL_PATTERN.test(cell))) {
+      rowLog.addReport(row, 'skipped', { code: 'title_row' });
+      continue;
+    }
     const title = hasPanelColumn ? undefined : findPanelTitle(row);
     const repeatsHeadings =
       headingRow !== undefined &&
