@@ -111,7 +111,7 @@ export function isDittoLabel(text: string): boolean {
 /** Joins the lines of a cell: "Bath outlets, Deck outlet". */
 export function joinLines(text: string): string {
   return text
-    .replace(/\n+(?=(?:and|or|&) )/gi, ' ')
-    .replace(/,?\n+/g, ', ')
-    .replace(/\s+/g, ' ');
+    .replace(/\s+/g, (whitespace) => (whitespace.includes('\n') ? '\n' : ' '))
+    .replace(/\n(?=(?:and|or|&) )/gi, ' ')
+    .replace(/,?\n/g, ', ');
 }

@@ -62,7 +62,7 @@ export class EntryReader {
 /** Appends each of `additions` that `notes` does not hold yet. */
 export function mergeNotes(notes: string, additions: readonly string[]): string {
   return additions.reduce((merged, addition) => {
-    if (merged.includes(addition)) return merged;
+    if (`\n${merged}\n`.includes(`\n${addition}\n`)) return merged;
     return merged ? `${merged}\n${addition}` : addition;
   }, notes);
 }

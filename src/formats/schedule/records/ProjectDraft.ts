@@ -23,6 +23,10 @@ function listOccupancyKeys(panelId: string, placement: Placement): string[] {
   return getOccupiedHalfSlots(placement, placement.slot).map((half) => `${panelId}:${getHalfSlotKey(half)}`);
 }
 
+function getCircuitKey(breakerId: string | null, name: string): string {
+  return `${breakerId}:${getNameKey(name)}`;
+}
+
 /** A mutable copy of the destination, so that adding a record takes constant time. Maps are keyed by ID. */
 export class ProjectDraft {
   /** The destination before the import. */
@@ -36,6 +40,7 @@ export class ProjectDraft {
   private readonly breakerIdsByPanelId = new Map<string, string[]>();
   private readonly breakerIdsByOccupancyKey = new Map<string, string>();
   private readonly circuits: Circuit[] = [];
+  private readonly circuitsByKey = new Map<string, Circuit>();
   private readonly circuitsByBreakerId = new Map<string | null, Circuit[]>();
 
   constructor(
@@ -81,11 +86,14 @@ export class ProjectDraft {
     return this.circuitsByBreakerId.get(breakerId) ?? [];
   }
 
+  findCircuit(breakerId: string | null, name: string): Circuit | undefined {
+    return this.circuitsByKey.get(getCircuitKey(breakerId, name));
+  }
+
   /** Returns the circuit `name` on `breakerId`, which is added when absent. */
   ensureNamedCircuit(breakerId: string | null, name: string): Circuit {
-    const nameKey = getNameKey(name);
     return (
-      this.listCircuits(breakerId).find((circuit) => getNameKey(circuit.name) === nameKey) ??
+      this.findCircuit(breakerId, name) ??
       this.addCircuit(
         createCircuit({
           id: this.createId(),
@@ -121,6 +129,7 @@ export class ProjectDraft {
 
   private addCircuit(circuit: Circuit): Circuit {
     this.circuits.push(circuit);
+    this.circuitsByKey.set(getCircuitKey(circuit.breakerId, circuit.name), circuit);
     appendToGroup(this.circuitsByBreakerId, circuit.breakerId, circuit);
     return circuit;
   }

@@ -26,13 +26,10 @@ function getSpecificity({ placement }: LocatedEntry): number {
 
 /** An unplaced breaker has no number, so its circuit identifies it. */
 function findUnplacedBreaker(row: BreakerRow, { draft }: ImportContext): Breaker | undefined {
-  const nameKey = getNameKey(row.readers[0].getText('circuitName'));
+  const circuitName = row.readers[0].getText('circuitName');
   return draft
     .listBreakers(row.panel.id)
-    .find(
-      ({ id, slot }) =>
-        slot === null && draft.listCircuits(id).some(({ name }) => getNameKey(name) === nameKey),
-    );
+    .find(({ id, slot }) => slot === null && draft.findCircuit(id, circuitName));
 }
 
 function addBreaker(row: BreakerRow, { draft }: ImportContext): Breaker {

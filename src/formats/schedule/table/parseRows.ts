@@ -40,6 +40,14 @@ function findTextError(text: string): TableError | undefined {
   return text.includes('\uFFFD') || text.includes('\u0000') ? { code: 'undecodable' } : undefined;
 }
 
+/** A spreadsheet can pad a file with thousands of rows that hold only delimiters. */
+function removeTrailingEmptyRows(text: string): string {
+  let endIndex = text.length;
+  while (endIndex > 0 && ',;\t \n'.includes(text.charAt(endIndex - 1))) endIndex -= 1;
+  const newlineIndex = text.indexOf('\n', endIndex);
+  return newlineIndex === -1 ? text : text.slice(0, newlineIndex);
+}
+
 function removeMarkdown(text: string): string {
   return text
     .split('\n')
@@ -57,13 +65,13 @@ function cleanCell(cell: string): string {
   return unescapeCell(/^="([^"]*)"$/.exec(text)?.[1] ?? text).trim();
 }
 
-function splitCells(text: string, delimiter: string, preview = 0): Papa.ParseResult<string[]> {
+function splitCells(text: string, delimiter: string, maxRowCount: number): Papa.ParseResult<string[]> {
   // The parser takes a quotation mark as an opening one only directly after the delimiter.
   const paddedQuotePattern = new RegExp(`(^|[${delimiter}])[ \u00A0]*("[^"]*(?:""[^"]*)*")`, 'gm');
   return Papa.parse<string[]>(text.replace(paddedQuotePattern, '$1$2'), {
     delimiter,
     newline: '\n',
-    preview,
+    preview: maxRowCount,
   });
 }
 
@@ -91,21 +99,22 @@ export function parseRows(sourceText: string, decisions: DecisionLog): ParsedRow
     .replace(/\r{1,2}\n|\r/g, '\n')
     .replace(CODE_FENCE_PATTERN, '');
   const isMarkdown = MARKDOWN_RULE_PATTERN.test(normalizedText.slice(0, SAMPLE_LENGTH));
-  const text = isMarkdown ? removeMarkdown(normalizedText) : normalizedText;
-  const { data, errors } = splitCells(text, decisions.inferValue(DELIMITER_DECISION, guessDelimiter(text)));
+  const text = removeTrailingEmptyRows(isMarkdown ? removeMarkdown(normalizedText) : normalizedText);
+  const delimiter = decisions.inferValue(DELIMITER_DECISION, guessDelimiter(text));
+  const { data, errors } = splitCells(text, delimiter, MAX_ROW_COUNT + 1);
+  if (data.length > MAX_ROW_COUNT || data.some((cells) => cells.slice(MAX_COLUMN_COUNT).some(Boolean))) {
+    return { status: 'rejected', error: { code: 'too_large' } };
+  }
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
     return { status: 'rejected', error: { code: 'unbalanced_quotes', rowNumber: (quoteError.row ?? 0) + 1 } };
   }
 
-  const rows: RowSource[] = [];
-  for (const [rowIndex, rawCells] of data.entries()) {
-    const cells = rawCells.map((cell) => cell && cleanCell(cell));
-    if (!cells.some(Boolean)) continue;
-    if (rows.length === MAX_ROW_COUNT || cells.slice(MAX_COLUMN_COUNT).some(Boolean)) {
-      return { status: 'rejected', error: { code: 'too_large' } };
-    }
-    rows.push({ rowNumber: rowIndex + 1, cells: cells.slice(0, MAX_COLUMN_COUNT) });
-  }
+  const rows = data
+    .map((cells, rowIndex) => ({
+      rowNumber: rowIndex + 1,
+      cells: cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell && cleanCell(cell)),
+    }))
+    .filter(({ cells }) => cells.some(Boolean));
   return rows.length > 0 ? { status: 'parsed', rows } : { status: 'rejected', error: { code: 'empty' } };
 }
