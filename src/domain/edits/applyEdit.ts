@@ -1,6 +1,5 @@
 import { getFeedGraph } from '../feedGraph/buildFeedGraph';
-import type { FeedGraph } from '../feedGraph/feedNode';
-import { listFeedingBreakers } from '../feedGraph/queries';
+import { getItemNodes, type FeedGraph } from '../feedGraph/feedNode';
 import { countRecords, hasSameEntities, type ProjectDocument } from '../model/document';
 import { MAX_RECORD_COUNT } from '../model/limits';
 import type { Device } from '../model/schemas';
@@ -13,10 +12,16 @@ import {
   type EditResult,
 } from './editResult';
 
-function getFeedSignature(graph: FeedGraph, deviceId: string): string {
-  return listFeedingBreakers(graph, deviceId)
-    .map((breaker) => breaker.id)
-    .join();
+function listBreakerIds(graph: FeedGraph, deviceId: string): string[] {
+  const breakerIds: string[] = [];
+  for (const node of getItemNodes(graph, deviceId)) {
+    for (const { breakerId } of node.supplies) if (breakerId !== null) breakerIds.push(breakerId);
+  }
+  return breakerIds;
+}
+
+function hasSameMembers(first: readonly string[], second: readonly string[]): boolean {
+  return first.every((id) => second.includes(id)) && second.every((id) => first.includes(id));
 }
 
 /** Clears `circuitVerifiedAt` where the edit changed a device's breakers without setting a new time. */
@@ -28,7 +33,7 @@ function clearStaleVerifications(previous: ProjectDocument, next: ProjectDocumen
   const isStale = ({ id, circuitVerifiedAt }: Device): boolean =>
     circuitVerifiedAt !== null &&
     circuitVerifiedAt === previousGraph.devicesById.get(id)?.circuitVerifiedAt &&
-    getFeedSignature(previousGraph, id) !== getFeedSignature(nextGraph, id);
+    !hasSameMembers(listBreakerIds(previousGraph, id), listBreakerIds(nextGraph, id));
   return { ...next, devices: updateWhere(next.devices, isStale, () => ({ circuitVerifiedAt: null })) };
 }
 

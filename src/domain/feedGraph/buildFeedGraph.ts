@@ -2,15 +2,7 @@ import { hasSameEntities, type ItemRef, type ProjectEntities } from '../model/do
 import { getProjectIndex, type ProjectIndex } from '../model/projectIndex';
 import type { Device, WiredItem } from '../model/schemas';
 import { addConnectionEdges, inheritCircuits } from './connectionEdges';
-import {
-  addEdge,
-  createNode,
-  isWiredNode,
-  type FeedGraph,
-  type FeedNode,
-  type ItemNodes,
-  type Supply,
-} from './feedNode';
+import { addEdge, createNode, type FeedGraph, type FeedNode, type ItemNodes, type Supply } from './feedNode';
 import { addMembershipEdges } from './membershipEdges';
 
 function createWiredItemNodes(ref: ItemRef, item: WiredItem): ItemNodes {
@@ -82,11 +74,10 @@ function assignSupplies(graph: FeedGraph): void {
 export function buildFeedGraph(entities: ProjectEntities): FeedGraph {
   const index = getProjectIndex(entities);
   const graph: FeedGraph = { ...index, nodesByItemId: createNodes(index) };
-  const wiredNodes = [...graph.nodesByItemId.values()].flat().filter(isWiredNode);
   addDistributionEdges(graph);
   inheritCircuits(graph);
   addConnectionEdges(graph);
-  addMembershipEdges(graph, wiredNodes);
+  addMembershipEdges(graph);
   assignSupplies(graph);
   return graph;
 }

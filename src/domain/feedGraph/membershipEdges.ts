@@ -1,4 +1,4 @@
-import { addEdge, type FeedGraph, type FeedNode } from './feedNode';
+import { addEdge, listTargetNodes, type FeedGraph, type FeedNode } from './feedNode';
 
 function markSameCircuitDescendants(startNode: FeedNode, visited: Set<FeedNode>): void {
   visited.add(startNode);
@@ -29,11 +29,15 @@ function filterUnreached(candidates: readonly FeedNode[], fedNodes: readonly Fee
  * A forward pass drops members below an earlier one and a reverse pass drops members below a later one,
  * which leaves the head of each chain and exactly one member of each otherwise unfed cycle.
  */
-export function addMembershipEdges(graph: FeedGraph, wiredNodes: readonly FeedNode[]): void {
-  const fedNodes = wiredNodes.filter((node) =>
-    node.incomingEdges.some((edge) => edge.source.item.type === 'circuit'),
-  );
-  const members = wiredNodes.filter((node) => node.circuitId !== null && !node.isCircuitInherited);
+export function addMembershipEdges(graph: FeedGraph): void {
+  const fedNodes: FeedNode[] = [];
+  const members: FeedNode[] = [];
+  for (const nodes of graph.nodesByItemId.values()) {
+    for (const node of nodes) {
+      if (node.item.type === 'circuit') fedNodes.push(...listTargetNodes(node));
+      else if (node.circuitId !== null && !node.isCircuitInherited) members.push(node);
+    }
+  }
   const forwardHeads = filterUnreached(members, fedNodes);
   const heads = filterUnreached(forwardHeads.reverse(), fedNodes).reverse();
   for (const head of heads) {

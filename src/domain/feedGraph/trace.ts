@@ -1,11 +1,11 @@
 import type { ItemRef } from '../model/document';
 import type { Connection } from '../model/schemas';
 import {
-  getItemNodes,
   listSourceNodes,
   listTargetNodes,
   type FeedGraph,
   type FeedNode,
+  type ItemNodes,
   type TraceDirection,
 } from './feedNode';
 import { findLoopNodes } from './loops';
@@ -25,36 +25,39 @@ export interface TraceRow {
 }
 
 interface TreeNode {
-  readonly nodes: readonly FeedNode[];
+  readonly node: FeedNode;
+  readonly parent: TreeNode | null;
   readonly depth: number;
-  readonly parentItem: ItemRef | null;
   readonly connection: Connection | null;
   readonly children: TreeNode[];
 }
 
-function buildBreadthFirstTree(startNodes: readonly FeedNode[], direction: TraceDirection): TreeNode {
-  const root: TreeNode = { nodes: startNodes, depth: 0, parentItem: null, connection: null, children: [] };
+interface SpanningTree {
+  readonly root: TreeNode;
+  /** False when every edge led to a new node, in which case there is no loop. */
+  readonly hasRevisitedNode: boolean;
+}
+
+function buildBreadthFirstTree(startNodes: ItemNodes, direction: TraceDirection): SpanningTree {
+  const root: TreeNode = { node: startNodes[0], parent: null, depth: 0, connection: null, children: [] };
   const visited = new Set(startNodes);
-  const queue = [root];
+  let hasRevisitedNode = false;
+  // The start item is one row, so all of its nodes share one list of children.
+  const queue = startNodes.map((node): TreeNode => ({ ...root, node }));
   for (const parent of queue) {
-    for (const node of parent.nodes) {
-      for (const edge of direction === 'upstream' ? node.incomingEdges : node.outgoingEdges) {
-        const neighbor = direction === 'upstream' ? edge.source : edge.target;
-        if (visited.has(neighbor)) continue;
-        visited.add(neighbor);
-        const child = {
-          nodes: [neighbor],
-          depth: parent.depth + 1,
-          parentItem: node.item,
-          connection: edge.connection,
-          children: [],
-        };
-        parent.children.push(child);
-        queue.push(child);
+    for (const edge of direction === 'upstream' ? parent.node.incomingEdges : parent.node.outgoingEdges) {
+      const node = direction === 'upstream' ? edge.source : edge.target;
+      if (visited.has(node)) {
+        hasRevisitedNode = true;
+        continue;
       }
+      visited.add(node);
+      const child = { node, parent, depth: parent.depth + 1, connection: edge.connection, children: [] };
+      parent.children.push(child);
+      queue.push(child);
     }
   }
-  return root;
+  return { root, hasRevisitedNode };
 }
 
 /**
@@ -62,24 +65,30 @@ function buildBreadthFirstTree(startNodes: readonly FeedNode[], direction: Trace
  * An item has one row for each of its circuits that the trace passes through.
  */
 export function traceItem(graph: FeedGraph, itemId: string, direction: TraceDirection): TraceRow[] {
-  const startNodes = getItemNodes(graph, itemId);
-  const loopNodes = findLoopNodes(startNodes, direction === 'upstream' ? listSourceNodes : listTargetNodes);
+  const startNodes = graph.nodesByItemId.get(itemId);
+  if (!startNodes) return [];
+  const { root, hasRevisitedNode } = buildBreadthFirstTree(startNodes, direction);
+  const loopNodes = findLoopNodes(
+    hasRevisitedNode ? startNodes : [],
+    direction === 'upstream' ? listSourceNodes : listTargetNodes,
+  );
   const isLoopNode = (node: FeedNode): boolean => loopNodes.has(node);
   const hasTwoBreakers = (node: FeedNode): boolean => isFedFromTwoBreakers(graph, node);
 
   const rows: TraceRow[] = [];
-  const stack = [buildBreadthFirstTree(startNodes, direction)];
-  for (let treeNode = stack.pop(); treeNode?.nodes[0]; treeNode = stack.pop()) {
+  const stack = [root];
+  for (let treeNode = stack.pop(); treeNode; treeNode = stack.pop()) {
+    const { node, parent, depth, connection, children } = treeNode;
     rows.push({
-      item: treeNode.nodes[0].item,
-      depth: treeNode.depth,
-      parentItem: treeNode.parentItem,
-      circuitId: treeNode.nodes[0].circuitId,
-      connection: treeNode.connection,
-      hasLoop: treeNode.nodes.some(isLoopNode),
-      hasTwoBreakers: treeNode.nodes.some(hasTwoBreakers),
+      item: node.item,
+      depth,
+      parentItem: parent && parent.node.item,
+      circuitId: node.circuitId,
+      connection,
+      hasLoop: parent ? isLoopNode(node) : startNodes.some(isLoopNode),
+      hasTwoBreakers: parent ? hasTwoBreakers(node) : startNodes.some(hasTwoBreakers),
     });
-    for (const child of treeNode.children.reverse()) stack.push(child);
+    for (const child of children.reverse()) stack.push(child);
   }
   return rows;
 }

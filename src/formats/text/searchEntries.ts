@@ -1,8 +1,9 @@
+import { removeDuplicates } from '../../domain/collections';
 import type { FeedGraph } from '../../domain/feedGraph/feedNode';
 import { listFeedingBreakers } from '../../domain/feedGraph/queries';
-import type { EntityRef } from '../../domain/model/document';
 import { listEntityRefs } from '../../domain/model/entityLists';
 import { findWiredItem } from '../../domain/model/projectIndex';
+import type { Breaker } from '../../domain/model/schemas';
 import type { SearchEntry } from '../../domain/search/projectSearch';
 import { findBreakerNumber, formatBreakerBadge } from './breakerText';
 import { describeEntity } from './entityText';
@@ -19,27 +20,31 @@ function getNotes(graph: FeedGraph, id: string): string {
 }
 
 /** Returns the terms by which a user names a breaker: "breaker", "7a", "7" and "G7a". */
-function getBreakerTerms(graph: FeedGraph, entity: EntityRef): string {
-  const ownBreaker = graph.breakersById.get(entity.id);
-  return (ownBreaker ? [ownBreaker] : listFeedingBreakers(graph, entity.id))
-    .map((breaker) => {
-      const breakerNumber = findBreakerNumber(graph, breaker);
-      if (!breakerNumber) return '';
-      return `breaker ${breakerNumber} ${breakerNumber.replace(/[ab]/g, '')} ${formatBreakerBadge(graph, breaker)}`;
-    })
-    .join(' ');
+function getBreakerTerms(graph: FeedGraph, breaker: Breaker): string {
+  const breakerNumber = findBreakerNumber(graph, breaker);
+  if (!breakerNumber) return '';
+  return removeDuplicates([
+    'breaker',
+    breakerNumber,
+    breakerNumber.replace(/[ab]/g, ''),
+    formatBreakerBadge(graph, breaker),
+  ]).join(' ');
 }
 
 export function listSearchEntries(graph: FeedGraph): SearchEntry[] {
+  const termsByBreakerId = new Map(
+    graph.breakers.map((breaker) => [breaker.id, getBreakerTerms(graph, breaker)]),
+  );
   return listEntityRefs(graph, 'device', 'junction', 'breaker', 'circuit', 'panel', 'room', 'floor').map(
-    (entity) => {
-      const { name, typeName, location } = describeEntity(graph, entity);
-      return {
-        ...entity,
-        name,
-        context: `${typeName} ${location} ${getBreakerTerms(graph, entity)}`,
-        notes: getNotes(graph, entity.id),
-      };
+    ({ type, id }) => {
+      const { name, typeName, location } = describeEntity(graph, { type, id });
+      const breakers = type === 'breaker' ? [{ id }] : listFeedingBreakers(graph, id);
+      const context = [
+        typeName,
+        location,
+        ...breakers.map((breaker) => termsByBreakerId.get(breaker.id)),
+      ].join(' ');
+      return { type, id, name, context, notes: getNotes(graph, id) };
     },
   );
 }
