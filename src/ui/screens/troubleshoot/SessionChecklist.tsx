@@ -110,7 +110,9 @@ export function SessionChecklist({
   }
 
   function scrollToStep(y: number): void {
-    scrollRef.current?.scrollTo({ y: Math.max(y - EXPANDED_STEP_OFFSET, 0), animated: false });
+    // The notices above the first step include hazard warnings, so they stay in view.
+    const offset = expandedStep === steps[0] ? 0 : Math.max(y - EXPANDED_STEP_OFFSET, 0);
+    scrollRef.current?.scrollTo({ y: offset, animated: false });
   }
 
   function renderStep(step: SessionStep): JSX.Element {
