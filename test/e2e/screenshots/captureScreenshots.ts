@@ -5,14 +5,16 @@ import type { Browser } from 'playwright-core';
 
 import { launchChromium } from '../support/chromium';
 import { Preview } from '../support/Preview';
+import { applyFontScale, listControlProblems } from './accessibility';
 import { HOMES, type HomeName } from './homes';
 import type { Scene } from './Scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 640 },
+  { name: '390', width: 390, height: 844, fontScale: 1 },
+  { name: '320', width: 320, height: 640, fontScale: 1 },
+  { name: '390-large-text', width: 390, height: 844, fontScale: 2 },
 ];
 const ANIMATION_DURATION_MS = 450;
 
@@ -32,15 +34,18 @@ async function runScene(
 ) {
   const documents = HOMES[home]().map((document) => scene.transformHome?.(document) ?? document);
   const preview = await Preview.open(browser, { documents, ...viewport });
+  if (viewport.fontScale !== 1) await applyFontScale(preview.page, viewport.fontScale);
   async function capture(name: string) {
     await preview.page.waitForTimeout(ANIMATION_DURATION_MS);
+    const problems = await listControlProblems(preview.page);
+    preview.loggedProblems.push(...problems.map((problem) => `${name}: ${problem}`));
     await preview.page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${scene.name}-${name}-${home}-${viewport.width}.png`),
+      path: path.join(OUTPUT_DIRECTORY, `${scene.name}-${name}-${home}-${viewport.name}.png`),
     });
   }
   await scene.run(preview, capture).catch((error) => preview.loggedProblems.push(String(error)));
   await preview.close();
-  return preview.loggedProblems.map((problem) => `${scene.name}, ${home}, ${viewport.width}: ${problem}`);
+  return preview.loggedProblems.map((problem) => `${scene.name}, ${home}, ${viewport.name}: ${problem}`);
 }
 
 async function captureScreenshots() {
@@ -48,7 +53,7 @@ async function captureScreenshots() {
     options: { scene: { type: 'string' }, home: { type: 'string' }, width: { type: 'string' } },
   });
   const scenes = (await loadScenes()).filter(({ name }) => new RegExp(values.scene ?? '').test(name));
-  const viewports = VIEWPORTS.filter(({ width }) => !values.width || width === Number(values.width));
+  const viewports = VIEWPORTS.filter(({ name }) => !values.width || name === values.width);
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const browser = await launchChromium();
   for (const scene of scenes) {
