@@ -79,6 +79,12 @@ export function updateBreaker(breakerId: string, changes: BreakerChanges): Docum
   };
 }
 
+/** Writes only the `fields` that differ from `snapshot`, so that an unchanged breaker keeps its identity. */
+export function updateChangedFields(snapshot: Breaker, fields: BreakerChanges): DocumentEdit {
+  const changes = Object.entries(fields).filter(([name, value]) => snapshot[name as keyof Breaker] !== value);
+  return changes.length === 0 ? acceptEdit : updateBreaker(snapshot.id, Object.fromEntries(changes));
+}
+
 /** Differences instead of a list, so that a circuit linked elsewhere while the form is open stays linked. */
 export interface CircuitChanges {
   readonly linkedCircuitIds: readonly string[];
