@@ -14,7 +14,7 @@ export function selectDevice(state: RootState, deviceId: string): Device | undef
 
 export function selectIsDeviceMarked(state: RootState, interrupterId: string, deviceId: string): boolean {
   const device = selectDevice(state, deviceId);
-  return device !== undefined && isDeviceMarked(state.entities, interrupterId, device);
+  return device !== undefined && isDeviceMarked(device, interrupterId);
 }
 
 export function selectMarkedDeviceCount(state: RootState, interrupterId: string): number {

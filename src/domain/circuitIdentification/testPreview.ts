@@ -1,9 +1,6 @@
 import type { DocumentEdit } from '../edits/editResult';
-import { getFeedGraph } from '../feedGraph/buildFeedGraph';
-import type { FeedGraph } from '../feedGraph/feedNode';
 import type { ProjectDocument } from '../model/document';
 import type { Connection } from '../model/schemas';
-import { discardPendingTest } from './pendingTest';
 
 /** Returns the document that `edit` would produce, with placeholder IDs, or `document` if it is rejected. */
 function previewEdit(document: ProjectDocument, edit: DocumentEdit): ProjectDocument {
@@ -11,11 +8,6 @@ function previewEdit(document: ProjectDocument, edit: DocumentEdit): ProjectDocu
   const context = { createId: () => `preview-${(idCount += 1)}`, timestamp: document.project.updatedAt };
   const result = edit(document, context);
   return result.status === 'applied' ? result.document : document;
-}
-
-/** Returns the graph of what is recorded, without the marks of the test of `interrupterId`. */
-export function getUnmarkedGraph(document: ProjectDocument, interrupterId: string): FeedGraph {
-  return getFeedGraph(previewEdit(document, discardPendingTest(interrupterId)));
 }
 
 export function listRemovedConnections(document: ProjectDocument, edit: DocumentEdit): Connection[] {

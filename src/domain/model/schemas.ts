@@ -158,6 +158,8 @@ export const deviceSchema = junctionBoxSchema.extend({
   isCriticalLoad: z.boolean().default(false),
   /** When a test saw the device lose and regain power with the breaker of `circuitId`. */
   circuitVerifiedAt: timestampSchema.nullable().default(null),
+  /** The breakers or GFCI outlets with which an unfinished test saw the device lose power. Not a feed. */
+  pendingInterrupterIds: idListSchema,
 });
 
 export const connectionSchema = z.object({

@@ -59,6 +59,8 @@ export function assignNewIds(document: ProjectDocument, createId: () => string):
     devices: document.devices.map((device) => ({
       ...mapWiredItem('device', device),
       controllingSwitchIds: device.controllingSwitchIds.map((id) => mapId('device', id)),
+      // A test cannot be finished in a copy of the project, which has no record of what is turned off.
+      pendingInterrupterIds: [],
     })),
     junctionBoxes: document.junctionBoxes.map((box) => mapWiredItem('junction', box)),
     connections: document.connections.map((connection) => ({

@@ -56,9 +56,13 @@ export function Tile({
   );
 }
 
-/** Lays tiles out in three columns, or in two at a large font scale. */
+/** Three columns, or two at a large font scale. */
+export function useTileColumnCount(): number {
+  return useWindowDimensions().fontScale > FIXED_LAYOUT_FONT_SCALE ? 2 : 3;
+}
+
 export function TileGrid({ children }: PropsWithChildren): JSX.Element {
-  const width = useWindowDimensions().fontScale > FIXED_LAYOUT_FONT_SCALE ? '50%' : '33.33%';
+  const width = useTileColumnCount() === 2 ? '50%' : '33.33%';
   return (
     <View style={styles.grid}>
       {Children.map(children, (tile) => tile && <View style={[styles.cell, { width }]}>{tile}</View>)}

@@ -39,11 +39,12 @@ export function DeviceEditor({
       circuitId: params.circuitId ?? null,
     }),
   );
-  const { circuitVerifiedAt, ...editableFields } = device;
+  const { circuitVerifiedAt, pendingInterrupterIds, ...editableFields } = device;
   const editor = useEditorForm({
     schema: deviceFormSchema,
     defaultValues: { ...editableFields, sources: [...(graph.connectionsByTargetId.get(device.id) ?? [])] },
-    save: ({ sources, ...values }) => saveItem({ ...values, circuitVerifiedAt }, sources),
+    save: ({ sources, ...values }) =>
+      saveItem({ ...values, circuitVerifiedAt, pendingInterrupterIds }, sources),
   });
   const { control, getValues, setValue } = editor.form;
   const { field: typeField } = useController({ control, name: 'type' });

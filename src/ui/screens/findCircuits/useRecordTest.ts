@@ -2,14 +2,14 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Split from 'lucide-react-native/icons/split';
 import { useMemo } from 'react';
 
-import { selectDocument } from '../../../app/selectors';
+import { selectDocument, selectFeedGraph } from '../../../app/selectors';
 import {
   hasCircuitConflict,
   type ConflictResolution,
 } from '../../../domain/circuitIdentification/circuitConflicts';
 import { recordBreakerTest } from '../../../domain/circuitIdentification/recordBreakerTest';
 import { recordGfciTest } from '../../../domain/circuitIdentification/recordGfciTest';
-import { getUnmarkedGraph, listRemovedConnections } from '../../../domain/circuitIdentification/testPreview';
+import { listRemovedConnections } from '../../../domain/circuitIdentification/testPreview';
 import type { DocumentEdit } from '../../../domain/edits/editResult';
 import type { FeedGraph } from '../../../domain/feedGraph/feedNode';
 import { findEffectiveCircuit } from '../../../domain/feedGraph/queries';
@@ -96,7 +96,7 @@ export function useRecordTest(interrupterId: string): TestRecorder {
     }
 
     async function recordTest(deviceIds: readonly string[]): Promise<boolean> {
-      const graph = getUnmarkedGraph(selectDocument(store.getState()), interrupterId);
+      const graph = selectFeedGraph(store.getState());
       for (const deviceId of deviceIds) {
         if (!resolutions.has(deviceId) && !(await resolveConflict(graph, deviceId))) return false;
       }

@@ -39,9 +39,7 @@ function DiscrepancyNotice({
   const isBreaker = graph.breakersById.has(interrupterId);
   const markedIds = markedDevices.map(({ id }) => id);
   const devices = isBreaker
-    ? listExpectedDevices(graph, interrupterId).filter(
-        (device) => !isDeviceMarked(graph, interrupterId, device),
-      )
+    ? listExpectedDevices(graph, interrupterId).filter((device) => !isDeviceMarked(device, interrupterId))
     : listContradictedDeviceIds(graph, interrupterId, markedIds).flatMap(
         (id) => graph.devicesById.get(id) ?? [],
       );

@@ -1,5 +1,5 @@
 import { useMemo, type JSX, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { rankRooms } from '../../../../domain/circuitIdentification/likelyRooms';
 import { groupByKey } from '../../../../domain/collections';
@@ -9,12 +9,11 @@ import { DEVICE_TYPES, type Device, type DeviceType, type Room } from '../../../
 import { DEVICE_ICONS } from '../../../components/icons';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { TextButton } from '../../../components/TextButton';
-import { TileGrid } from '../../../components/Tile';
+import { TileGrid, useTileColumnCount } from '../../../components/Tile';
 import { VirtualList } from '../../../components/VirtualList';
 import { useDialogs } from '../../../dialogs/useDialogs';
 import { useAppSelector } from '../../../hooks/storeHooks';
 import { layoutStyles } from '../../../theme/layoutStyles';
-import { FIXED_LAYOUT_FONT_SCALE } from '../../../theme/metrics';
 import { AddTile, DeviceTile } from './DeviceTile';
 
 type Cell = { kind: 'device'; deviceId: string } | { kind: 'add'; type: DeviceType };
@@ -58,8 +57,7 @@ interface DeviceGridProps {
 
 export function DeviceGrid({ graph, interrupterId, header, onToggle, onAdd }: DeviceGridProps): JSX.Element {
   const { chooseItem } = useDialogs();
-  // Matches TileGrid, so that each virtualized row is one line of tiles.
-  const columnCount = useWindowDimensions().fontScale > FIXED_LAYOUT_FONT_SCALE ? 2 : 3;
+  const columnCount = useTileColumnCount();
   const devices = useAppSelector((state) => state.entities.devices, hasSameDeviceIds);
   const rooms = useMemo(() => rankRooms(graph, interrupterId), [graph, interrupterId]);
   const rows = useMemo(() => {
