@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { getFeedGraph } from '../domain/feedGraph/buildFeedGraph';
 import type { FeedGraph } from '../domain/feedGraph/feedNode';
@@ -20,8 +20,11 @@ export function selectUnitsLabel(state: RootState): string {
   return state.settings.unitsLabel;
 }
 
+// The default memoizer would keep a graph for every state in the undo stack.
+const getLatestFeedGraph = lruMemoize(getFeedGraph);
+
 export function selectFeedGraph(state: RootState): FeedGraph {
-  return getFeedGraph(state.entities);
+  return getLatestFeedGraph(state.entities);
 }
 
 export function selectLastUndoEntry(state: RootState): UndoEntry | undefined {

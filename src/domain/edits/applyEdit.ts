@@ -1,6 +1,7 @@
 import { getFeedGraph } from '../feedGraph/buildFeedGraph';
 import { getItemNodes, type FeedGraph } from '../feedGraph/feedNode';
-import { countRecords, hasSameEntities, type ProjectDocument } from '../model/document';
+import { hasSameWiring } from '../feedGraph/wiringFields';
+import { countRecords, type ProjectDocument } from '../model/document';
 import { MAX_RECORD_COUNT } from '../model/limits';
 import type { Device } from '../model/schemas';
 import {
@@ -26,8 +27,7 @@ function hasSameMembers(first: readonly string[], second: readonly string[]): bo
 
 /** Clears `circuitVerifiedAt` where the edit changed a device's breakers without setting a new time. */
 function clearStaleVerifications(previous: ProjectDocument, next: ProjectDocument): ProjectDocument {
-  if (hasSameEntities(previous, next) || !next.devices.some((device) => device.circuitVerifiedAt))
-    return next;
+  if (hasSameWiring(previous, next) || !next.devices.some((device) => device.circuitVerifiedAt)) return next;
   const previousGraph = getFeedGraph(previous);
   const nextGraph = getFeedGraph(next);
   const isStale = ({ id, circuitVerifiedAt }: Device): boolean =>

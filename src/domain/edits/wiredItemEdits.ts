@@ -51,10 +51,11 @@ export function saveWiredItem(item: WiredItem, sources: readonly Connection[]): 
     const next = isDevice(item)
       ? upsertRecord(document, 'devices', item)
       : upsertRecord(document, 'junctionBoxes', item);
-    const otherConnections = removeWhere(document.connections, ({ toId }) => toId === item.id);
+    const savedSources = document.connections.filter(({ toId }) => toId === item.id);
+    if (JSON.stringify(savedSources) === JSON.stringify(sources)) return acceptEdit(next);
     return acceptEdit({
       ...next,
-      connections: sources.length > 0 ? [...otherConnections, ...sources] : otherConnections,
+      connections: [...document.connections.filter(({ toId }) => toId !== item.id), ...sources],
     });
   };
 }

@@ -1,9 +1,10 @@
 import { hasSameEntities, type ItemRef, type ProjectEntities } from '../model/document';
 import { getProjectIndex, type ProjectIndex } from '../model/projectIndex';
-import type { Device, WiredItem } from '../model/schemas';
+import type { WiredItem } from '../model/schemas';
 import { addConnectionEdges, inheritCircuits } from './connectionEdges';
 import { addEdge, createNode, type FeedGraph, type FeedNode, type ItemNodes, type Supply } from './feedNode';
 import { addMembershipEdges } from './membershipEdges';
+import { hasSameWiring } from './wiringFields';
 
 function createWiredItemNodes(ref: ItemRef, item: WiredItem): ItemNodes {
   const nodes: [FeedNode, ...FeedNode[]] = [createNode(ref, item.circuitId)];
@@ -82,13 +83,16 @@ export function buildFeedGraph(entities: ProjectEntities): FeedGraph {
   return graph;
 }
 
-const graphCache = new WeakMap<Device[], FeedGraph>();
+/** An edit alternates between the graphs before and after it. Holding more would pin every undo state's graph. */
+const MAX_RECENT_GRAPH_COUNT = 3;
+let recentGraphs: readonly FeedGraph[] = [];
 
-/** Returns the same graph for as long as the entity collections keep their identity. */
+/** Like `buildFeedGraph`, but reuses a recent graph, or its nodes when the wiring is unchanged. */
 export function getFeedGraph(entities: ProjectEntities): FeedGraph {
-  const cachedGraph = graphCache.get(entities.devices);
-  if (cachedGraph && hasSameEntities(cachedGraph, entities)) return cachedGraph;
-  const graph = buildFeedGraph(entities);
-  graphCache.set(entities.devices, graph);
+  const cachedGraph = recentGraphs.find((recent) => hasSameEntities(recent, entities));
+  if (cachedGraph) return cachedGraph;
+  const nodesByItemId = recentGraphs.find((recent) => hasSameWiring(recent, entities))?.nodesByItemId;
+  const graph = nodesByItemId ? { ...getProjectIndex(entities), nodesByItemId } : buildFeedGraph(entities);
+  recentGraphs = [graph, ...recentGraphs].slice(0, MAX_RECENT_GRAPH_COUNT);
   return graph;
 }

@@ -2,15 +2,8 @@ import { collectReachable } from '../collections';
 import type { ItemRef } from '../model/document';
 import { findMainBreaker, listSharedNeutralPartners } from '../model/projectIndex';
 import type { Breaker, Circuit, Device, Panel } from '../model/schemas';
-import {
-  getItemNodes,
-  isWiredNode,
-  listSourceNodes,
-  listTargetNodes,
-  type FeedGraph,
-  type FeedNode,
-  type Supply,
-} from './feedNode';
+import { getItemNodes, listTargetNodes, type FeedGraph, type FeedNode, type Supply } from './feedNode';
+import { listJoinedSupplies } from './joinedWiring';
 import { listDownstreamDevices } from './queries';
 
 export type ShutoffReason = 'feeds_item' | 'same_box' | 'connected_wiring' | 'shared_neutral' | 'backfeed';
@@ -20,12 +13,10 @@ export type ShutoffEntry =
       kind: 'breaker';
       breaker: Breaker;
       reason: ShutoffReason;
-      /** The devices, other than the item, that lose power with this breaker. */
-      otherDevices: Device[];
       /** True when a test saw the item lose power with this breaker. */
       isVerified: boolean;
     }
-  | { kind: 'panel_main'; panel: Panel; otherDevices: Device[] }
+  | { kind: 'panel_main'; panel: Panel }
   | { kind: 'unknown'; circuit: Circuit | null; reason: ShutoffReason };
 
 interface ReasonedSupply extends Supply {
@@ -38,24 +29,8 @@ function listNodeSupplies(nodes: Iterable<FeedNode>, reason: ShutoffReason): Rea
   return [...nodes].flatMap((node) => node.supplies.map((supply) => ({ ...supply, reason })));
 }
 
-/**
- * Returns the device and junction box nodes that a connection joins to `node`, in either direction.
- * Where the record does not say which circuit of a shared box feeds `node`, all of them are included.
- */
-function listJoinedNodes(graph: FeedGraph, node: FeedNode): FeedNode[] {
-  const sources = listSourceNodes(node).flatMap((source) => {
-    const isCircuitKnown =
-      !node.isCircuitInherited && node.circuitId !== null && source.circuitId === node.circuitId;
-    return isCircuitKnown ? [source] : getItemNodes(graph, source.item.id);
-  });
-  return [...sources, ...listTargetNodes(node)].filter(isWiredNode);
-}
-
-function listJoinedSupplies(graph: FeedGraph, nodes: readonly FeedNode[]): ReasonedSupply[] {
-  return listNodeSupplies(
-    collectReachable(nodes, (node) => listJoinedNodes(graph, node)),
-    'connected_wiring',
-  );
+function listConnectedSupplies(graph: FeedGraph, nodes: readonly FeedNode[]): ReasonedSupply[] {
+  return listJoinedSupplies(graph, nodes).map((supply) => ({ ...supply, reason: 'connected_wiring' }));
 }
 
 function listWiredItemSupplies(graph: FeedGraph, itemId: string): ReasonedSupply[] {
@@ -67,7 +42,7 @@ function listWiredItemSupplies(graph: FeedGraph, itemId: string): ReasonedSupply
     ...ownSupplies,
     ...(primarySupplies.length > 0 ? primarySupplies : [UNKNOWN_SUPPLY]),
     ...listNodeSupplies(nodes.slice(1), 'same_box'),
-    ...listJoinedSupplies(graph, nodes),
+    ...listConnectedSupplies(graph, nodes),
     ...listNodeSupplies(fedPanelNodes, 'connected_wiring'),
   ];
 }
@@ -76,7 +51,7 @@ function listCircuitSupplies(graph: FeedGraph, circuitId: string): ReasonedSuppl
   const nodes = getItemNodes(graph, circuitId);
   return [
     ...listNodeSupplies(nodes, 'feeds_item'),
-    ...listJoinedSupplies(graph, nodes.flatMap(listTargetNodes)),
+    ...listConnectedSupplies(graph, nodes.flatMap(listTargetNodes)),
   ];
 }
 
@@ -127,7 +102,6 @@ function createEntries(
       kind: 'breaker',
       breaker,
       reason,
-      otherDevices: listDownstreamDevices(graph, breaker.id).filter((device) => device.id !== itemId),
       isVerified: isDeviceVerified && ownCircuit?.breakerId === breaker.id,
     });
   }
@@ -148,7 +122,7 @@ function listPanelFeedEntries(graph: FeedGraph, panel: Panel): ShutoffEntry[] {
     const feeders = listNodeSupplies(getItemNodes(graph, current.id), 'feeds_item');
     const isServicePanel = current.kind === 'main' && feeders.length === 0 && current.fedFromPanelId === null;
     if ((current !== panel || isServicePanel) && hasMain(graph, current)) {
-      return [{ kind: 'panel_main', panel: current, otherDevices: listDownstreamDevices(graph, current.id) }];
+      return [{ kind: 'panel_main', panel: current }];
     }
     if (feeders.length > 0) return createEntries(graph, panel.id, feeders);
   }
@@ -161,7 +135,7 @@ function listBackfeedEntries(graph: FeedGraph, panel: Panel): ShutoffEntry[] {
     ({ item }): ShutoffEntry[] => {
       const breaker = graph.breakersById.get(item.id);
       if (breaker?.role !== 'backfeed') return [];
-      return [{ kind: 'breaker', breaker, reason: 'backfeed', otherDevices: [], isVerified: false }];
+      return [{ kind: 'breaker', breaker, reason: 'backfeed', isVerified: false }];
     },
   );
 }
@@ -176,4 +150,11 @@ export function getShutoffList(graph: FeedGraph, item: ItemRef): ShutoffEntry[] 
   if (type === 'circuit' && graph.circuitsById.has(id))
     return createEntries(graph, id, listCircuitSupplies(graph, id));
   return createEntries(graph, id, listWiredItemSupplies(graph, id));
+}
+
+/** Returns the devices, other than `itemId`, that lose power when `entry` is turned off. */
+export function listAffectedDevices(graph: FeedGraph, entry: ShutoffEntry, itemId: string): Device[] {
+  if (entry.kind === 'unknown') return [];
+  const sourceId = entry.kind === 'breaker' ? entry.breaker.id : entry.panel.id;
+  return listDownstreamDevices(graph, sourceId).filter((device) => device.id !== itemId);
 }

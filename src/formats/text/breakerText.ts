@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '../../domain/collections';
+import { groupByKey, memoizeByIdentity, removeDuplicates } from '../../domain/collections';
 import type { ProjectIndex } from '../../domain/model/projectIndex';
 import type { Breaker, Panel, SlotPosition } from '../../domain/model/schemas';
 import { getBreakerPosition } from '../../domain/panelLayout/layout';
@@ -12,6 +12,8 @@ export const BREAKER_TYPE_NAMES: Record<Breaker['type'], string> = {
   dual: 'GFCI + AFCI',
   main: 'Main',
 };
+
+const MAX_INITIAL_COUNT = 3;
 
 const POSITION_SUFFIXES: Record<SlotPosition, string> = {
   full: '',
@@ -49,25 +51,34 @@ export function formatBreakerPosition(index: ProjectIndex, breaker: Breaker): st
   return `${position.side} side, ${rows} from the top${POSITION_SUFFIXES[position.visiblePosition]}`;
 }
 
-function getInitials(panel: Panel): string[] {
-  return (panel.name.match(/[\p{L}\p{N}]+/gu) ?? ['P']).map((word) => [...word][0]?.toUpperCase() ?? '');
+/** Returns the abbreviations of a panel's name from shortest to longest: "S", "SP2", "Sub", "Sub-panel 2". */
+function listAbbreviations({ name }: Panel): string[] {
+  const words = name.match(/\p{L}+|\p{N}+/gu) ?? ['P'];
+  const initials = words.map((word) => (/\d/.test(word) ? word : ([...word][0]?.toUpperCase() ?? '')));
+  return [
+    initials[0] ?? '',
+    initials.slice(0, MAX_INITIAL_COUNT).join(''),
+    [...(words[0] ?? '')].slice(0, MAX_INITIAL_COUNT + 1).join(''),
+    name,
+  ];
 }
 
-/** Gives each panel, except a sole main panel, the shortest candidate prefix that no other panel shares. */
+/** Gives each panel, except a sole main panel, the shortest abbreviation that fits no other panel. */
 const getPrefixesByPanelId = memoizeByIdentity((panels: Panel[]) => {
   const hasSoleMain = panels.filter(({ kind }) => kind === 'main').length === 1;
   const prefixedPanels =
     panels.length === 1 ? [] : panels.filter(({ kind }) => kind === 'sub' || !hasSoleMain);
-  const firstInitials = prefixedPanels.map((panel) => getInitials(panel)[0] ?? '');
-  const allInitials = prefixedPanels.map((panel) => getInitials(panel).slice(0, 3).join(''));
-  const isUnique = (values: string[], value: string): boolean =>
-    values.indexOf(value) === values.lastIndexOf(value);
+  const usesByAbbreviation = groupByKey(
+    prefixedPanels.flatMap((panel) => removeDuplicates(listAbbreviations(panel))),
+    (text) => text,
+  );
   return new Map(
-    prefixedPanels.map((panel, panelIndex) => {
-      const initial = firstInitials[panelIndex] ?? '';
-      const initials = allInitials[panelIndex] ?? '';
-      if (isUnique(firstInitials, initial)) return [panel.id, /\d/.test(initial) ? `${initial}-` : initial];
-      return [panel.id, isUnique(allInitials, initials) ? `${initials}-` : `${initial}#${panelIndex + 1}-`];
+    prefixedPanels.map((panel) => {
+      const uniqueText = listAbbreviations(panel).find((text) => usesByAbbreviation.get(text)?.length === 1);
+      const prefix =
+        uniqueText ??
+        `${panel.name} (${panels.filter(({ name }) => name === panel.name).indexOf(panel) + 1})`;
+      return [panel.id, /^\p{L}$/u.test(prefix) ? prefix : `${prefix}-`];
     }),
   );
 });

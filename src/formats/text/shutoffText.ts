@@ -1,5 +1,9 @@
 import type { FeedGraph } from '../../domain/feedGraph/feedNode';
-import type { ShutoffEntry, ShutoffReason } from '../../domain/feedGraph/shutoffList';
+import {
+  listAffectedDevices,
+  type ShutoffEntry,
+  type ShutoffReason,
+} from '../../domain/feedGraph/shutoffList';
 import type { Device } from '../../domain/model/schemas';
 import { formatBreakerPosition, formatBreakerWithPanel } from './breakerText';
 import { capitalizeText, formatCount, formatNameList } from './quantityText';
@@ -40,12 +44,13 @@ function describeOtherDevices(
   };
 }
 
-export function describeShutoffEntry(graph: FeedGraph, entry: ShutoffEntry): ShutoffText {
+export function describeShutoffEntry(graph: FeedGraph, entry: ShutoffEntry, itemId: string): ShutoffText {
+  const otherDevices = listAffectedDevices(graph, entry, itemId);
   if (entry.kind === 'panel_main') {
     return {
       title: `Main breaker, ${entry.panel.name}`,
       position: null,
-      ...describeOtherDevices(entry.otherDevices),
+      ...describeOtherDevices(otherDevices),
     };
   }
   const reasonText = REASON_TEXTS[entry.reason];
@@ -61,7 +66,7 @@ export function describeShutoffEntry(graph: FeedGraph, entry: ShutoffEntry): Shu
       criticalLoadWarning: null,
     };
   }
-  const { sentences, criticalLoadWarning } = describeOtherDevices(entry.otherDevices);
+  const { sentences, criticalLoadWarning } = describeOtherDevices(otherDevices);
   const position = formatBreakerPosition(graph, entry.breaker);
   return {
     title: capitalizeText(formatBreakerWithPanel(graph, entry.breaker)),

@@ -20,12 +20,11 @@ import { PanelThumbnail } from './PanelThumbnail';
 interface ShutoffRowProps {
   readonly graph: FeedGraph;
   readonly entry: ShutoffEntry;
-  /** Only a device can have been tested against its breaker. */
-  readonly isDevice: boolean;
+  readonly itemId: string;
 }
 
-function ShutoffRow({ graph, entry, isDevice }: ShutoffRowProps): JSX.Element {
-  const { title, position, sentences, criticalLoadWarning } = describeShutoffEntry(graph, entry);
+function ShutoffRow({ graph, entry, itemId }: ShutoffRowProps): JSX.Element {
+  const { title, position, sentences, criticalLoadWarning } = describeShutoffEntry(graph, entry, itemId);
   const breaker = entry.kind === 'breaker' ? entry.breaker : undefined;
   const panel = graph.panelsById.get(breaker?.panelId ?? '');
   return (
@@ -44,7 +43,7 @@ function ShutoffRow({ graph, entry, isDevice }: ShutoffRowProps): JSX.Element {
             {criticalLoadWarning}
           </AppText>
         )}
-        {isDevice && entry.kind === 'breaker' && (
+        {graph.devicesById.has(itemId) && entry.kind === 'breaker' && (
           <AppText variant="caption" color={entry.isVerified ? 'success' : 'textSecondary'}>
             {entry.isVerified ? 'Tested with this breaker' : 'Recorded, not tested'}
           </AppText>
@@ -65,7 +64,7 @@ export function ShutoffList({ item: { type, id } }: { readonly item: ItemRef }):
         {entries.length > 1 ? `To turn it off, all ${entries.length} of these` : 'To turn it off'}
       </AppText>
       {entries.map((entry, entryIndex) => (
-        <ShutoffRow key={entryIndex} graph={graph} entry={entry} isDevice={type === 'device'} />
+        <ShutoffRow key={entryIndex} graph={graph} entry={entry} itemId={id} />
       ))}
       {isPanel && (
         <AppText variant="caption" color="warning">

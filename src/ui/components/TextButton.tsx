@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { JSX } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, type ColorName } from '../theme/colors';
 import { layoutStyles } from '../theme/layoutStyles';
@@ -32,7 +32,11 @@ export function TextButton({
       onPress={onPress}
       style={({ pressed }) => [styles.button, isOutlined && styles.outlined, pressed && layoutStyles.pressed]}
     >
-      {Icon && <Icon size={18} color={colors[color]} />}
+      {Icon && (
+        <View>
+          <Icon size={18} color={colors[color]} />
+        </View>
+      )}
       <AppText
         variant={isOutlined ? 'label' : 'strong'}
         color={isOutlined ? 'text' : color}

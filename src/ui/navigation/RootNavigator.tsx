@@ -49,11 +49,11 @@ export function RootNavigator(): JSX.Element {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        <Stack.Screen name="Projects" component={ProjectsScreen} />
+        <Stack.Screen name="Projects" component={ProjectsScreen} options={{ freezeOnBlur: true }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ProjectEditor" component={ProjectEditor} />
         <Stack.Screen name="ScheduleImport" component={ScheduleImportScreen} />
-        <Stack.Screen name="ProjectHome" component={ProjectHomeScreen} />
+        <Stack.Screen name="ProjectHome" component={ProjectHomeScreen} options={{ freezeOnBlur: true }} />
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="ProjectContents" component={ProjectContentsScreen} />
         <Stack.Screen name="EntityList" component={EntityListScreen} />

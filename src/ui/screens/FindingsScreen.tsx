@@ -37,7 +37,10 @@ export function FindingsScreen({ navigation }: RootScreenProps<'Findings'>): JSX
   const findings = listFindings(graph);
   const categories = findings.map(({ code }) => CATEGORY_BY_FINDING_CODE[code]);
   return (
-    <ScreenFrame title="Worth checking" subtitle={formatCount(findings.length, 'item')}>
+    <ScreenFrame
+      title="Worth checking"
+      subtitle={findings.length > 0 ? formatCount(findings.length, 'item') : undefined}
+    >
       <VirtualList
         data={findings}
         renderItem={({ item: finding, index }) => {

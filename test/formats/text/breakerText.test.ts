@@ -24,6 +24,10 @@ it('prefixes a sub-panel breaker with the initial of its panel', () => {
   expect(listBadges('Garage')).toEqual(['1', 'G1']);
 });
 
+it('keeps the number in the name of a panel', () => {
+  expect(listBadges('Sub-panel 1', 'Sub-panel 12')).toEqual(['1', 'SP1-1', 'SP12-1']);
+});
+
 it('gives distinct badges to panels with the same initial', () => {
   expect(
     new Set(listBadges('Garage', 'Guest house', 'Garden', 'Panel 2', 'Panel 21', '2nd floor')).size,
