@@ -3,6 +3,8 @@ export type RowIssue =
       code:
         | 'title_row'
         | 'heading_row'
+        | 'above_headings'
+        | 'breaker_left_unknown'
         | 'empty_slot'
         | 'duplicate_row'
         | 'already_recorded'

@@ -47,6 +47,10 @@ export function describeRowIssue(issue: RowIssue): string {
       return 'A title or a divider.';
     case 'heading_row':
       return 'Column headings.';
+    case 'above_headings':
+      return 'It is above the column headings.';
+    case 'breaker_left_unknown':
+      return 'The device gets no breaker from this row.';
     case 'empty_slot':
       return 'An empty slot.';
     case 'duplicate_row':

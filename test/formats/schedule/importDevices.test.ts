@@ -94,7 +94,16 @@ describe('into an existing project', () => {
   });
 
   it('puts no device on the feed of a panel', () => {
-    expect(listProblems(planIntoPanel('Kitchen,Saw,10/12'))).toEqual(['2 breaker_takes_no_devices']);
+    expect(listProblems(planIntoPanel('Kitchen,Saw,10/12'))).toEqual([
+      '2 breaker_takes_no_devices',
+      '2 breaker_left_unknown',
+    ]);
+  });
+
+  it('asks about a recorded room on a floor with another name', () => {
+    expect(
+      listQuestionTitles(planSchedule('Floor,Room,Device\nGround,Kitchen,Toaster', { destination })),
+    ).toEqual(['Is ‘Kitchen’ on ‘Ground’ already in this project?']);
   });
 
   it('asks which of two rooms with one name is meant', () => {

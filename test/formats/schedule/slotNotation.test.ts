@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SLOT_POSITIONS_BY_POLE_COUNT } from '../../../src/domain/panelLayout/occupancy';
 import { getBreakerNumber } from '../../../src/domain/panelLayout/numbering';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { projectDocumentSchema } from '../../../src/domain/model/document';
@@ -73,6 +73,10 @@ describe('column meanings', () => {
 
   it('keeps an unknown column in the notes', () => {
     expect(planSchedule('Breaker,Label,Wire\n1,Den,12 AWG').document.breakers[0]?.notes).toBe('Wire: 12 AWG');
+  });
+
+  it('does not take a breaker above the headings for a title', () => {
+    expect(listProblems(planSchedule('1,Den\nBreaker,Label\n2,Hall'))).toEqual(['1 above_headings']);
   });
 
   it('reports a row that an unquoted comma has shifted', () => {

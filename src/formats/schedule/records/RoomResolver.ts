@@ -31,6 +31,9 @@ export class RoomResolver {
     const namesakes = this.roomsByNameKey.get(getNameKey(name)) ?? [];
     if (!floorName && namesakes[0]) return this.chooseNamesake(name, namesakes) ?? namesakes[0];
 
+    const recordedRoom = this.askAboutRecordedRoom(name, floorName, namesakes);
+    if (recordedRoom) return recordedRoom;
+
     const { draft } = this.context;
     const floorId = (floorName ? this.ensureFloor(floorName) : this.chooseDefaultFloor()).id;
     const existingRoom = namesakes.find((room) => room.floorId === floorId);
@@ -59,6 +62,31 @@ export class RoomResolver {
       'above',
     );
     return reading === 'above' ? this.previousNames[meaning] : '';
+  }
+
+  /** A floor that the project lacks can be a recorded floor under another name. */
+  private askAboutRecordedRoom(
+    name: string,
+    floorName: string,
+    namesakes: readonly Room[],
+  ): Room | undefined {
+    const { decisions, draft } = this.context;
+    const recordedRooms = namesakes.filter(({ id }) => draft.recorded.roomsById.has(id));
+    const floorId = this.floorsByNameKey.get(getNameKey(floorName))?.id ?? '';
+    if (recordedRooms.length === 0 || draft.recorded.floorsById.has(floorId)) return undefined;
+    const answer = decisions.askQuestion({
+      id: `recordedRoom:${getNameKey(floorName)}:${getNameKey(name)}`,
+      topic: 'wiring',
+      title: `Is ${quoteText(name)} on ${quoteText(floorName)} already in this project?`,
+      options: [
+        ...recordedRooms.map((room) => ({
+          value: room.id,
+          label: `Yes, the one on ${draft.floors.get(room.floorId)?.name}`,
+        })),
+        { value: 'new', label: 'No, it is another room' },
+      ],
+    });
+    return recordedRooms.find(({ id }) => id === answer);
   }
 
   private chooseNamesake(name: string, namesakes: readonly Room[]): Room | undefined {

@@ -41,7 +41,8 @@ function mergeRows(first: BreakerRow, others: readonly BreakerRow[], placement: 
   }
   const descriptions = others
     .filter((row) => getLoadKey(row) !== getLoadKey(first) && !isDittoLabel(row.description))
-    .map((row) => row.description);
+    .map((row) => row.description)
+    .filter((description) => !isUnknownValue(description));
   return {
     ...first,
     readers: [...first.readers, ...others.flatMap((row) => row.readers)],

@@ -74,7 +74,11 @@ function noteBreakerIssues(
   match: BreakerMatch,
   otherMatches: readonly BreakerMatch[],
 ): void {
-  if (match.issue && match.issue.code !== 'slot_missing') reader.addCaveat(match.issue);
+  if (match.issue && match.issue.code !== 'slot_missing') {
+    reader.addCaveat(match.issue);
+    if (!match.breaker && match.issue.code !== 'awaiting_answer')
+      reader.addCaveat({ code: 'breaker_left_unknown' });
+  }
   if (!match.breaker) {
     for (const meaning of ['panel', 'slot', 'label', 'amps', 'poles', 'breakerType'] as const)
       reader.keepInNotes(meaning);

@@ -20,6 +20,12 @@ function getProposedName(address: SlotAddress): string {
   return hasShortPrefix(address) ? `${address.panelName.toUpperCase()} panel` : address.panelName;
 }
 
+/** Puts the likely main panel first. */
+function getSortRank({ panelName }: SlotAddress): number {
+  if (panelName === '') return 0;
+  return /\bmain\b/i.test(panelName) ? 1 : 2;
+}
+
 /** Returns a recorded panel's ID, `NEW_PANEL`, or `FIRST_PANEL`. */
 function chooseTarget(
   address: SlotAddress,
@@ -60,10 +66,10 @@ export function resolvePanels(
   const addressesByNameKey = groupByKey(addresses, ({ panelName, position }) =>
     position.kind === 'unknown' || position.kind === 'invalid' ? null : getNameKey(panelName),
   );
-  // The first address of each name stands for it. The rows that name no panel come first.
+  // The first address of each name stands for it.
   const leadAddresses = [...addressesByNameKey.values()]
     .flatMap((group) => group.slice(0, 1))
-    .sort((first, second) => Number(first.panelName !== '') - Number(second.panelName !== ''));
+    .sort((first, second) => getSortRank(first) - getSortRank(second));
   const resolutions = new Map<string, PanelResolution>();
   const leadsByTarget = new Map<string, [SlotAddress, ...SlotAddress[]]>();
   let firstTarget: string | undefined;

@@ -2,6 +2,7 @@ import type { DecisionLog, DecisionSpec } from '../DecisionLog';
 import { getNameKey } from '../panelNames';
 import type { RowLog, RowSource } from '../RowLog';
 import { quoteText, shortenText } from '../scheduleText';
+import { parseSlotNotation } from '../slotNotation';
 import { resolveColumnGroups } from './columnGroups';
 import { filterColumns, resolveColumns, type Column } from './columnMeanings';
 import { countHeadings, findHeadingMeaning, type ColumnMeaning } from './headings';
@@ -96,6 +97,10 @@ function createEntry(
   };
 }
 
+function resemblesData({ cells }: RowSource): boolean {
+  return cells.filter(Boolean).length > 1 && cells.some((cell) => parseSlotNotation(cell).kind === 'slots');
+}
+
 /** Returns the text of a row that only names a panel, such as "Garage panel". */
 function findPanelTitle({ cells }: RowSource): string | undefined {
   const [text = '', ...otherTexts] = cells.filter(Boolean);
@@ -136,7 +141,9 @@ export function readEntries(rows: readonly RowSource[], decisions: DecisionLog, 
   const headingRow = resolveHeadingRow(rows, decisions);
   const firstDataIndex = headingRow ? rows.indexOf(headingRow) + 1 : 0;
   for (const row of rows.slice(0, firstDataIndex)) {
-    rowLog.addReport(row, 'skipped', { code: row === headingRow ? 'heading_row' : 'title_row' });
+    if (row === headingRow) rowLog.addReport(row, 'skipped', { code: 'heading_row' });
+    else if (resemblesData(row)) rowLog.addReport(row, 'rejected', { code: 'above_headings' });
+    else rowLog.addReport(row, 'skipped', { code: 'title_row' });
   }
   const dataRows = rows.slice(firstDataIndex);
   const headings = headingRow?.cells ?? [];
