@@ -7,7 +7,7 @@ import { importDevices } from './records/importDevices';
 import { ProjectDraft } from './records/ProjectDraft';
 import { RowLog, type RowReport } from './RowLog';
 import { parseRows, type TableError } from './table/parseRows';
-import { readEntries, type ListKind } from './table/readEntries';
+import { readEntries } from './table/readEntries';
 
 export interface ImportRequest {
   readonly text: string;
@@ -17,7 +17,6 @@ export interface ImportRequest {
 
 export interface ImportPlan {
   readonly status: 'planned';
-  readonly listKind: ListKind;
   /** The destination as it will be. It is provisional while a decision is open. */
   readonly document: ProjectDocument;
   readonly decisions: readonly Decision[];
@@ -44,13 +43,13 @@ export function planImport(
   if (parsed.status === 'rejected') return parsed;
 
   const rowLog = new RowLog();
-  const { listKind, entries } = readEntries(parsed.rows, decisions, rowLog);
+  const { listKind, entries, deviceHeading = '' } = readEntries(parsed.rows, decisions, rowLog);
   const draft = new ProjectDraft(destination, createId);
-  const importEntries = listKind === 'devices' ? importDevices : importBreakers;
-  importEntries(entries, { decisions, rowLog, draft, settings });
+  const context = { decisions, rowLog, draft, settings };
+  if (listKind === 'devices') importDevices(entries, deviceHeading, context);
+  else importBreakers(entries, context);
   return {
     status: 'planned',
-    listKind,
     document: draft.buildDocument(),
     decisions: decisions.listDecisions(),
     importedRowNumbers: rowLog.importedRowNumbers,

@@ -31,6 +31,7 @@ describe('a breaker listed one slot at a time', () => {
   it.each([
     ['a ditto mark', '1,Dryer,30\n3,same,'],
     ['a merged cell', '1,Dryer,30\n3,,'],
+    ['a merged cell and no amperage', '1,Dryer,\n3,,'],
     ['a mark of the pole', '1,Dryer,30\n3,Dryer (L2),30'],
     ['a stray period', '1,Dryer,30\n3,dryer.,30'],
     ['quad halves', '1b,Dryer,30\n3a,Dryer,30'],

@@ -41,6 +41,10 @@ describe('into a new project', () => {
     expect(planRows('Den,Lamp,?').document.panels).toEqual([]);
   });
 
+  it('takes the device type from the heading when the name gives none', () => {
+    expect(planSchedule('Room,Outlet,Breaker\nDen,North wall,4').document.devices[0]?.type).toBe('outlet');
+  });
+
   it('applies a corrected device type', () => {
     expect(planRows('Den,Lamp,1', { answers: { deviceType: 'outlet' } }).document.devices[0]?.type).toBe(
       'outlet',

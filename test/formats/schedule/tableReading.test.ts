@@ -54,6 +54,12 @@ describe('column meanings', () => {
     ]);
   });
 
+  it('asks before reading ratings as tandem halves', () => {
+    expect(listQuestionTitles(planSchedule('Room,Device,Breaker\nDen,Lamp,15A\nDen,TV,20A'))).toEqual([
+      'Which column holds the breaker numbers?',
+    ]);
+  });
+
   it('does not take the row ID of a device list for its breaker', () => {
     expect(listDeviceLines(planSchedule('ID,Room,Device\n1,Den,Lamp'))).toEqual(['Den, Lamp, ?']);
   });
@@ -97,6 +103,12 @@ describe('a two-sided schedule', () => {
       '2 Hall',
       '4 Bath',
     ]);
+  });
+
+  it('can have one row number for both sides', () => {
+    expect(
+      listBreakerLines(planSchedule('Left,Slot,Right\nDen,2,Hall', { answers: { sharedNumber: 'two' } })),
+    ).toEqual(['3 Den', '4 Hall']);
   });
 
   it('can number the rows of each side', () => {

@@ -11,6 +11,7 @@ import type { Placement } from './ProjectDraft';
 
 /** From this rating, an empty row under a breaker is likely to be its second pole. */
 const MIN_LIKELY_TWO_POLE_AMPS = 30;
+const TWO_POLE_LOAD_PATTERN = /\b(?:dryer|range|oven|cooktop|water heater|heat pump|a\/?c|charger|panel)\b/i;
 /** For each one-pole position: the position of a second pole one row down, and that of the pair. */
 const PAIRINGS: Partial<Record<SlotPosition, { second: SlotPosition; pair: SlotPosition }>> = {
   full: { second: 'full', pair: 'full' },
@@ -108,7 +109,10 @@ function getPairEvidence(row: BreakerRow, next: BreakerRow | undefined): 'stated
   const namesLoad =
     !isUnknownValue(description) && !isBlankLabel(description) && parseBreakerRole(description) !== 'spare';
   if (!next || !namesLoad || !continuesRow || !hasSameAmps || row.poleCount === 1) return 'none';
-  const isLikely = next.description !== '' || (row.amps ?? 0) >= MIN_LIKELY_TWO_POLE_AMPS;
+  const isLikely =
+    next.description !== '' ||
+    (row.amps ?? 0) >= MIN_LIKELY_TWO_POLE_AMPS ||
+    TWO_POLE_LOAD_PATTERN.test(description);
   return isLikely ? 'possible' : 'none';
 }
 

@@ -23,6 +23,8 @@ interface DeviceRow {
   readonly breaker: Breaker | undefined;
   readonly otherBreakers: readonly Breaker[];
   readonly type: DeviceType | undefined;
+  /** Used when neither the row nor the name gives a type. */
+  readonly defaultType: DeviceType;
   readonly loadWatts: number | undefined;
   readonly isCriticalLoad: boolean | undefined;
 }
@@ -60,11 +62,11 @@ function inferDecimalMark(entries: readonly Entry[], { decisions }: ImportContex
   return reading === 'decimal';
 }
 
-function inferType(name: string, { decisions }: ImportContext): DeviceType {
+function inferType({ name, defaultType }: DeviceRow, { decisions }: ImportContext): DeviceType {
   const title = shortenText(name, MAX_TITLE_LENGTH);
   return decisions.inferValue(
     { id: `deviceType:${getNameKey(name)}`, topic: 'deviceType', title, options: TYPE_OPTIONS },
-    parseDeviceType(name) ?? 'other',
+    parseDeviceType(name) ?? defaultType,
   );
 }
 
@@ -108,7 +110,7 @@ function addDevice(row: DeviceRow, context: ImportContext): Device {
     id: context.draft.createId(),
     roomId,
     name,
-    type: row.type ?? inferType(name, context),
+    type: row.type ?? inferType(row, context),
     loadWatts,
     isCriticalLoad,
     notes: mergeNotes('', reader.notes),
@@ -191,7 +193,11 @@ function getDeviceName({ values }: Entry): string {
   return joinLines(values.device || values.deviceType || '');
 }
 
-export function importDevices(entries: readonly Entry[], context: ImportContext): void {
+export function importDevices(
+  entries: readonly Entry[],
+  deviceHeading: string,
+  context: ImportContext,
+): void {
   const { draft, rowLog } = context;
   const deviceEntries = entries.filter(getDeviceName);
   const matches = matchDeviceBreakers(
@@ -199,6 +205,7 @@ export function importDevices(entries: readonly Entry[], context: ImportContext)
     context,
   );
   const isMarkDecimal = inferDecimalMark(deviceEntries, context);
+  const defaultType = parseDeviceType(deviceHeading) ?? 'other';
   const roomResolver = new RoomResolver(context);
   const unmatchedDevices = groupByKey(draft.recorded.devices, ({ roomId, name }) =>
     getDeviceKey(roomId, name),
@@ -226,6 +233,7 @@ export function importDevices(entries: readonly Entry[], context: ImportContext)
       breaker: match.breaker,
       otherBreakers: otherMatches.flatMap(({ breaker }) => breaker ?? []),
       type: reader.readValue('deviceType', parseDeviceType),
+      defaultType,
       loadWatts: reader.readValue('watts', (text) => parseWatts(text, isMarkDecimal)),
       isCriticalLoad: reader.readValue('isCritical', parseBoolean),
     };

@@ -45,7 +45,8 @@ export function resolveFeeds(statedFeeders: ReadonlyMap<string, Breaker>, contex
   const unfedPanels = newPanels.filter(({ name }) => !statedFeeders.has(getNameKey(name)));
   const mainPanel =
     draft.recorded.panels.length === 0
-      ? (unfedPanels.find(({ name }) => /\bmain\b/i.test(name)) ?? unfedPanels[0])
+      ? (unfedPanels.find(({ name }) => /\bmain\b/i.test(name)) ??
+        unfedPanels.find(({ name }) => !/\bsub/i.test(name)))
       : undefined;
   // The main panel comes last, so that its options exclude the panels that it feeds.
   for (const panel of [

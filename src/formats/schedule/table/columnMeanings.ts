@@ -150,10 +150,10 @@ function confirmSlotColumn(
   decisions: DecisionLog,
 ): boolean {
   const headedColumns = filterColumns(columns, 'slot');
-  const labelHeadings = filterColumns(columns, 'label').map(({ heading }) => getNameKey(heading));
-  const repeatsLabelHeading = new Set(labelHeadings).size < labelHeadings.length;
-  if ((headedColumns.length === 1 && !repeatsLabelHeading) || isTwoSided(columns)) return true;
-  const candidates = headedColumns.length > 1 ? headedColumns : [...headedColumns, ...likelyColumns];
+  // "20A" is both a rating and the upper half of slot 20.
+  const isCertain = headedColumns.length === 1 && !headedColumns.some(holdsRatings);
+  if (isCertain || isTwoSided(columns)) return true;
+  const candidates = headedColumns.length > 0 ? headedColumns : likelyColumns;
   if (candidates.length === 0) return true;
   const answer = decisions.askQuestion({
     id: 'slotColumn',

@@ -8,7 +8,7 @@ import { filterColumns, resolveColumns, type Column } from './columnMeanings';
 import { countHeadings, findHeadingMeaning, type ColumnMeaning } from './headings';
 import { SAMPLE_ROW_COUNT } from './parseRows';
 
-export type ListKind = 'breakers' | 'devices';
+type ListKind = 'breakers' | 'devices';
 
 /** One breaker or device as the sheet states it. A row of a two-sided schedule holds two. */
 export interface Entry extends RowSource {
@@ -134,6 +134,8 @@ function askAboutSection(
 export interface EntryList {
   readonly listKind: ListKind;
   readonly entries: Entry[];
+  /** The heading of the device name column, such as "Outlet". */
+  readonly deviceHeading?: string;
 }
 
 /** Finds the headings and the column meanings, and reports every row that yields no entry. */
@@ -154,7 +156,8 @@ export function readEntries(rows: readonly RowSource[], decisions: DecisionLog, 
     return { listKind: 'breakers', entries: [] };
   }
 
-  const listKind = filterColumns(columns, 'device').length > 0 ? 'devices' : 'breakers';
+  const [deviceColumn] = filterColumns(columns, 'device');
+  const listKind = deviceColumn ? 'devices' : 'breakers';
   const hasPanelColumn = filterColumns(columns, 'panel').length > 0;
   const headingKeys = headings.map(getNameKey);
   const entries: Entry[] = [];
@@ -188,5 +191,5 @@ export function readEntries(rows: readonly RowSource[], decisions: DecisionLog, 
       if (entry.cells.some(Boolean)) entries.push(entry);
     }
   }
-  return { listKind, entries };
+  return { listKind, entries, deviceHeading: deviceColumn?.heading };
 }
