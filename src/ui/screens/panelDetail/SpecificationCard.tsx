@@ -15,6 +15,8 @@ import { colors } from '../../theme/colors';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { FIXED_LAYOUT_FONT_SCALE, radius, spacing } from '../../theme/metrics';
 
+/** In dp, at a font scale of 1. */
+const MIN_THREE_COLUMN_WIDTH = 296;
 const UNRECORDED_TEXT = 'Not recorded';
 
 /** A null or empty value is unrecorded. */
@@ -48,7 +50,10 @@ export const SpecificationCard = memo(function SpecificationCard({
 }): JSX.Element {
   const navigator = useAppNavigator();
   const fields = listFields(useFeedGraph(), panel, useAppSelector(selectUnitsLabel));
-  const width = useWindowDimensions().fontScale > FIXED_LAYOUT_FONT_SCALE ? '50%' : '33.33%';
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const hasThreeColumns =
+    windowWidth >= MIN_THREE_COLUMN_WIDTH * Math.min(fontScale, FIXED_LAYOUT_FONT_SCALE);
+  const width = hasThreeColumns ? '33.33%' : '50%';
   const spokenFields = fields.map(({ name, value }) => `${name} ${value || UNRECORDED_TEXT}`);
   return (
     <Pressable
@@ -60,10 +65,14 @@ export const SpecificationCard = memo(function SpecificationCard({
     >
       {fields.map(({ name, value }) => (
         <View key={name} style={[styles.field, { width }]}>
-          <AppText variant="caption" style={styles.name}>
+          <AppText variant="caption" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE} style={styles.name}>
             {name}
           </AppText>
-          <AppText variant={value ? 'captionStrong' : 'caption'} numberOfLines={3}>
+          <AppText
+            variant={value ? 'captionStrong' : 'caption'}
+            numberOfLines={3}
+            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          >
             {value || UNRECORDED_TEXT}
           </AppText>
         </View>

@@ -1,8 +1,10 @@
 import type { Breaker, Panel } from '../../../domain/model/schemas';
 import type { BreakerBounds, HalfRowSpan, PanelSide } from '../../../domain/panelLayout/layout';
 import { isTandemHalf } from '../../../domain/panelLayout/vacancies';
-import { FIXED_LAYOUT_FONT_SCALE, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 
+/** A label card cannot widen, and at a larger scale common words no longer fit on a line. */
+export const MAX_LABEL_FONT_SCALE = 1.15;
 export const BUS_BAR_WIDTH = 4;
 export const COLUMN_GAP = 8;
 export const MODULE_RADIUS = 7;
@@ -43,7 +45,7 @@ export function getPanelGeometry(
   fontScale: number,
 ): PanelGeometry {
   const isNarrow = windowWidth < MIN_REGULAR_WINDOW_WIDTH;
-  const scale = Math.min(Math.max(fontScale, 1), FIXED_LAYOUT_FONT_SCALE);
+  const scale = Math.min(Math.max(fontScale, 1), MAX_LABEL_FONT_SCALE);
   const enclosureWidth = Math.min(
     windowWidth - 2 * (isNarrow ? spacing.xs : spacing.md),
     MAX_ENCLOSURE_WIDTH,

@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import type { PanelSide } from '../../../../domain/panelLayout/layout';
 import { AppText } from '../../../components/AppText';
 import { layoutStyles } from '../../../theme/layoutStyles';
-import { FIXED_LAYOUT_FONT_SCALE } from '../../../theme/metrics';
 import { panelColors, panelShadows } from '../../../theme/panelColors';
 import { fonts } from '../../../theme/typography';
 import type { BreakerAppearance } from '../breakerAppearance';
-import { MODULE_RADIUS, type PanelGeometry } from '../panelGeometry';
+import { MAX_LABEL_FONT_SCALE, MODULE_RADIUS, type PanelGeometry } from '../panelGeometry';
 import { BreakerMechanism } from './BreakerMechanism';
 
 const MAX_STRIPE_COLOR_COUNT = 4;
@@ -36,7 +35,7 @@ function LabelCard({
       <View style={styles.line}>
         <AppText
           numberOfLines={labelLineCount}
-          maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           style={[
             styles.label,
             { fontSize: geometry.labelFontSize },
@@ -52,7 +51,7 @@ function LabelCard({
         <View style={styles.line}>
           <AppText
             numberOfLines={1}
-            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             style={[styles.caption, { color: caption.color }]}
           >
             {caption.text}

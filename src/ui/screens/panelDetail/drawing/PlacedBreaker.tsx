@@ -44,6 +44,7 @@ export function PlacedBreaker({
               role="button"
               aria-label={appearance.spokenLabel}
               aria-hidden={spanIndex > 0}
+              testID={span.halfRowCount === 1 ? 'half-slot' : undefined}
               aria-selected={isHighlighted || undefined}
               {...getMoveActionProps(actions, breaker)}
               onPress={() => actions.openBreaker(breaker)}

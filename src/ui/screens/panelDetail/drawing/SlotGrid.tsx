@@ -53,6 +53,7 @@ export const SlotGrid = memo(function SlotGrid({
         key={`vacancy-${vacancy.slot}`}
         role="button"
         aria-label={`${formatSlotName(panel, spec)}, empty`}
+        testID={vacancy.slotPosition === 'full' ? undefined : 'half-slot'}
         onPress={() => actions.showSlotMenu(vacancy.slot)}
         style={({ pressed }) => [
           styles.vacancy,
