@@ -41,7 +41,7 @@ it('creates, traces and exports while every network global throws', async () => 
   await pressButton('Back');
   await openTab('Export');
   await pressButton(/^Export project file/);
-  await pressButton(/full report/i);
+  await pressButton('Export PDF');
 
   expect(traceNames).toEqual(['Outlet 1', 'Circuit 2', 'Breaker 2 · Kitchen outlets', 'Main Panel']);
   expect(services.sharedFiles.map((file) => file.mimeType)).toEqual(['application/json', 'application/pdf']);

@@ -1,10 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { JSX } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { JSX, Ref } from 'react';
 
 import { layoutStyles } from '../theme/layoutStyles';
 
 /** A list with the screen's padding that renders only the visible rows. */
-export function VirtualList<Item>(props: FlashListProps<Item>): JSX.Element {
+export function VirtualList<Item>(
+  props: FlashListProps<Item> & { readonly ref?: Ref<FlashListRef<Item>> },
+): JSX.Element {
   return (
     <FlashList
       contentContainerStyle={layoutStyles.screenPadding}

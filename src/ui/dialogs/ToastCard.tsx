@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { JSX } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../components/AppText';
 import { TextButton } from '../components/TextButton';
@@ -9,7 +10,7 @@ import { colors } from '../theme/colors';
 import { layoutStyles } from '../theme/layoutStyles';
 import { radius, SCREEN_PADDING, spacing } from '../theme/metrics';
 
-/** Clears the footer, so that a toast never covers a screen's main action. */
+/** Clears the footer, so that a toast does not cover a screen's main action. A tap on the message closes it. */
 const BOTTOM_OFFSET = 88;
 
 export interface ToastContent {
@@ -25,6 +26,7 @@ export function ToastCard({
   onClose,
 }: ToastContent & { readonly onClose: () => void }): JSX.Element {
   const width = useWindowDimensions().width - 2 * SCREEN_PADDING;
+  const marginBottom = BOTTOM_OFFSET + useKeyboardState((keyboard) => keyboard.height);
   const Icon = isError ? CircleAlert : CircleCheck;
 
   function runAction(): void {
@@ -33,9 +35,15 @@ export function ToastCard({
   }
 
   return (
-    <View role="alert" style={[styles.card, { width }, isError && styles.errorCard]}>
+    <View role="alert" style={[styles.card, { width, marginBottom }, isError && styles.errorCard]}>
       <Icon size={20} color={isError ? colors.dangerText : colors.success} />
-      <AppText variant="label" numberOfLines={4} style={[layoutStyles.fill, styles.message]}>
+      <AppText
+        variant="label"
+        numberOfLines={4}
+        onPress={onClose}
+        role="none"
+        style={[layoutStyles.fill, styles.message]}
+      >
         {message}
       </AppText>
       {action && <TextButton label={action.label} onPress={runAction} />}
@@ -48,7 +56,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginBottom: BOTTOM_OFFSET,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getFeedGraph } from '../../../src/domain/feedGraph/buildFeedGraph';
 import type { FeedGraph } from '../../../src/domain/feedGraph/feedNode';

@@ -14,6 +14,9 @@ function findChromium() {
   return executablePath;
 }
 
-export function launchChromium() {
-  return chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
+export function launchChromium(extraArguments: readonly string[] = []) {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', ...extraArguments],
+  });
 }

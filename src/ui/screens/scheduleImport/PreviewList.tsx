@@ -89,7 +89,7 @@ export function PreviewList({ header, sections, graph, onOpenDecision }: Preview
 
   return (
     <VirtualList
-      {...{ ref: listRef }}
+      ref={listRef}
       data={entries}
       keyExtractor={({ key }) => key}
       getItemType={({ item }) => item?.kind ?? 'summary'}

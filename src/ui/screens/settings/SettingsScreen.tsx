@@ -26,6 +26,7 @@ import { useShowToast } from '../../dialogs/ToastHost';
 import { useDialogs } from '../../dialogs/useDialogs';
 import { ACTION_SAVE_FAILURE_MESSAGE } from '../../hooks/describeCommitFailure';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import type { RootScreenProps } from '../../navigation/routes';
 import { SettingSheet, type TypedSetting } from './SettingSheet';
 import { useBackup } from './useBackup';
 
@@ -67,7 +68,7 @@ const DELETE_ALL_TOASTS: Record<DeleteAllStatus, ToastContent> = {
   failed: { message: 'Could not delete. Nothing was changed.', isError: true },
 };
 
-export function SettingsScreen(): JSX.Element {
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): JSX.Element {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   const projectCount = useAppSelector((state) => selectProjectSummaries(state).length);
@@ -87,7 +88,11 @@ export function SettingsScreen(): JSX.Element {
       confirmLabel: 'Delete everything',
       isDestructive: true,
     });
-    if (isConfirmed) showToast(DELETE_ALL_TOASTS[await dispatch(deleteAllData())]);
+    if (!isConfirmed) return;
+    const status = await dispatch(deleteAllData());
+    showToast(DELETE_ALL_TOASTS[status]);
+    // Settings can be opened from inside a project, whose screens must not outlive it.
+    if (status !== 'failed') navigation.popToTop();
   }
 
   return (
