@@ -1,4 +1,3 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
@@ -17,6 +16,7 @@ import { useAppNavigator } from '../../navigation/routes';
 import { useOpenEntity } from '../../navigation/useOpenEntity';
 import { layoutStyles } from '../../theme/layoutStyles';
 import { FloorHeading } from './FloorHeading';
+import { MapFooter } from './MapFooter';
 import { getMapRows } from './mapRows';
 import { RoomCard } from './RoomCard';
 import { SelectionBar } from './SelectionBar';
@@ -40,7 +40,6 @@ export function MapTab(): JSX.Element {
       return nextIds;
     });
   }, []);
-  const addFloor = (): void => navigator.navigate('FloorEditor', {});
 
   if (rows.length === 0) {
     return (
@@ -50,7 +49,12 @@ export function MapTab(): JSX.Element {
           title="Nothing on the map yet"
           message="Start with a floor, then add its rooms and what is in them."
         >
-          <ActionButton label="Add floor" tone="primary" icon={Plus} onPress={addFloor} />
+          <ActionButton
+            label="Add floor"
+            tone="primary"
+            icon={Plus}
+            onPress={() => navigator.navigate('FloorEditor', {})}
+          />
         </EmptyMessage>
       </ScrollBody>
     );
@@ -96,19 +100,7 @@ export function MapTab(): JSX.Element {
             )}
           </>
         }
-        ListFooterComponent={
-          <View style={layoutStyles.wrap}>
-            <ActionButton label="Add floor" icon={Plus} onPress={addFloor} style={layoutStyles.grow} />
-            {graph.floors.length > 1 && (
-              <ActionButton
-                label="Reorder floors"
-                icon={ArrowUpDown}
-                onPress={() => navigator.navigate('FloorOrder')}
-                style={layoutStyles.grow}
-              />
-            )}
-          </View>
-        }
+        ListFooterComponent={<MapFooter />}
       />
       {selectedIds && <SelectionBar selectedIds={selectedIds} onExit={exitSelection} />}
     </>

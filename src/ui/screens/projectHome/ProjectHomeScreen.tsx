@@ -47,6 +47,7 @@ export function ProjectHomeScreen({ navigation }: RootScreenProps<'ProjectHome'>
       }
     >
       <Tabs.Navigator
+        keyboardDismissMode="none"
         screenOptions={{ lazy: true }}
         tabBar={(props) => (
           <>
