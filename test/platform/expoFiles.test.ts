@@ -29,12 +29,10 @@ describe('expoFilePicker', () => {
     const cachedCopy = new File(Paths.cache, 'picked');
     cachedCopy.create();
     cachedCopy.write('12345');
-    jest
-      .mocked(getDocumentAsync)
-      .mockResolvedValue({
-        canceled: false,
-        assets: [{ uri: cachedCopy.uri, name: 'home.json', lastModified: 0 }],
-      });
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: cachedCopy.uri, name: 'home.json', lastModified: 0 }],
+    });
     expect(await expoFilePicker.pickFile()).toMatchObject({ name: 'home.json', byteCount: 5 });
   });
 

@@ -34,13 +34,11 @@ export function listMapGaps(graph: FeedGraph): Finding[] {
       item: { type: 'panel', id },
       breakerIds: [],
     })),
-    ...graph.breakers
-      .filter(isUnplaced)
-      .map(({ id }): Finding => ({
-        code: 'unplaced_breaker',
-        item: { type: 'breaker', id },
-        breakerIds: [],
-      })),
+    ...graph.breakers.filter(isUnplaced).map(({ id }): Finding => ({
+      code: 'unplaced_breaker',
+      item: { type: 'breaker', id },
+      breakerIds: [],
+    })),
     ...unfedCircuits.map(({ id }): Finding => ({
       code: 'circuit_without_breaker',
       item: { type: 'circuit', id },

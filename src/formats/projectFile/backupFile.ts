@@ -1,6 +1,7 @@
 import { FORMAT_VERSION } from '../../domain/model/document';
 import { BYTES_PER_MEGABYTE } from '../../domain/model/limits';
 import { isJsonObject } from '../json';
+import { findVersionError } from './formatVersion';
 import type { ImportError } from './importResult';
 
 export const BACKUP_FILE_EXTENSION = '.bbbackup.json';
@@ -21,12 +22,8 @@ export type BackupContents =
   { status: 'valid'; projectFiles: unknown[] } | { status: 'rejected'; error: ImportError };
 
 export function readBackupFile({ formatVersion, projects }: Record<string, unknown>): BackupContents {
-  if (formatVersion !== FORMAT_VERSION) {
-    return {
-      status: 'rejected',
-      error: { code: 'unknown_version', version: String(formatVersion).slice(0, 20) },
-    };
-  }
+  const versionError = findVersionError(formatVersion);
+  if (versionError) return { status: 'rejected', error: versionError };
   return Array.isArray(projects)
     ? { status: 'valid', projectFiles: projects }
     : { status: 'rejected', error: { code: 'not_a_project' } };

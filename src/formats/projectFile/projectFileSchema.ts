@@ -3,7 +3,6 @@ import { z } from 'zod';
 import {
   COLLECTION_NAME_BY_RECORD_TYPE,
   countRecords,
-  FORMAT_VERSION,
   projectDocumentSchema,
   RECORD_TYPES,
   type ProjectDocument,
@@ -11,6 +10,7 @@ import {
 import { MAX_RECORD_COUNT } from '../../domain/model/limits';
 import { breakerSchema, idSchema } from '../../domain/model/schemas';
 import { isJsonObject } from '../json';
+import { findVersionError } from './formatVersion';
 import type { ImportError } from './importResult';
 
 const projectFileSchema = projectDocumentSchema.extend({
@@ -59,9 +59,8 @@ function findDuplicateId(file: ProjectDocument): ImportError | undefined {
 export function validateProjectFile(value: unknown): ValidationResult {
   const reject = (error: ImportError): ValidationResult => ({ status: 'rejected', error });
   if (!isJsonObject(value) || value.formatVersion === undefined) return reject({ code: 'not_a_project' });
-  if (value.formatVersion !== FORMAT_VERSION) {
-    return reject({ code: 'unknown_version', version: JSON.stringify(value.formatVersion).slice(0, 20) });
-  }
+  const versionError = findVersionError(value.formatVersion);
+  if (versionError) return reject(versionError);
   if (!isJsonObject(value.project)) return reject({ code: 'not_a_project' });
   const recordCount = countRecords(value);
   if (recordCount > MAX_RECORD_COUNT) return reject({ code: 'too_many_records', recordCount });

@@ -28,6 +28,7 @@ import { ItemTraceScreen } from '../screens/trace/ItemTraceScreen';
 import { TroubleshootSessionScreen } from '../screens/troubleshoot/TroubleshootSessionScreen';
 import { TroubleshootStartScreen } from '../screens/troubleshoot/TroubleshootStartScreen';
 import { colors } from '../theme/colors';
+import { PauseWhileCovered } from './PauseWhileCovered';
 import type { RootStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -49,11 +50,19 @@ export function RootNavigator(): JSX.Element {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        <Stack.Screen name="Projects" component={ProjectsScreen} options={{ freezeOnBlur: true }} />
+        <Stack.Screen
+          name="Projects"
+          component={ProjectsScreen}
+          layout={({ children }) => <PauseWhileCovered>{children}</PauseWhileCovered>}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ProjectEditor" component={ProjectEditor} />
         <Stack.Screen name="ScheduleImport" component={ScheduleImportScreen} />
-        <Stack.Screen name="ProjectHome" component={ProjectHomeScreen} options={{ freezeOnBlur: true }} />
+        <Stack.Screen
+          name="ProjectHome"
+          component={ProjectHomeScreen}
+          layout={({ children }) => <PauseWhileCovered>{children}</PauseWhileCovered>}
+        />
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="ProjectContents" component={ProjectContentsScreen} />
         <Stack.Screen name="EntityList" component={EntityListScreen} />

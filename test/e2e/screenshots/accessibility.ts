@@ -41,7 +41,7 @@ export function listControlProblems(page: Page) {
         const { offsetWidth, offsetHeight } = control;
         if (!name) return 'a control has no name';
         // Both halves of a slot open the same menu, so together they are one target.
-        const targetHeight = /^(Breaker|Slot) \\d+[ab]/.test(name) ? 2 * offsetHeight : offsetHeight;
+        const targetHeight = control.dataset.testid === 'half-slot' ? 2 * offsetHeight : offsetHeight;
         const isTooSmall = Math.min(offsetWidth, targetHeight) < ${MIN_TOUCH_SIZE};
         return isTooSmall ? '"' + name + '" measures ' + offsetWidth + ' by ' + offsetHeight : [];
       })

@@ -50,6 +50,10 @@ it('ignores unknown fields', () => {
   ).toEqual(loadMapleStreet());
 });
 
+it('accepts the version as text', () => {
+  expect(importRepairedSample((file) => (file.formatVersion = '1')).document).toEqual(loadMapleStreet());
+});
+
 it('accepts one ID in two record types', () => {
   expect(importRepairedSample((file) => (file.connections[0].id = file.rooms[0].id)).document).toEqual(
     loadMapleStreet(),

@@ -5,9 +5,6 @@ import * as appTextModule from '../../../src/ui/components/AppText';
 import { HomeBuilder } from '../../support/HomeBuilder';
 import { pressDevice, turnOffFirstBreaker } from './findCircuitsDriver';
 
-// The Map lies under the screen, and its chips have the same texts as the tiles.
-jest.mock('../../../src/ui/screens/map/MapTab', () => ({ MapTab: () => null }));
-
 afterEach(() => jest.restoreAllMocks());
 
 it('renders only the tapped tile and the counter for one tap', async () => {
@@ -20,8 +17,7 @@ it('renders only the tapped tile and the counter for one tap', async () => {
   await pressDevice('Island');
 
   const renderedTexts = renderText.mock.calls.map(([{ children }]) => [children].flat().join(''));
-  const visibleTexts = renderedTexts.filter((text) => screen.queryByText(text) !== null);
-  expect(visibleTexts.sort()).toEqual(['1 is back on · 1 found', 'Island']);
+  expect(renderedTexts.sort()).toEqual(['1 is back on · 1 found', 'Island']);
 });
 
 it('mounts only the tiles near the viewport in a ten-times home', async () => {

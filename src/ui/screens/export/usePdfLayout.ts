@@ -4,7 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { selectProject, selectSettings } from '../../../app/selectors';
 import type { PdfDocument } from '../../../formats/pdf/base/pageShell';
 import { layOutPdf, type PdfChoice } from '../../../formats/pdf/pdfChoice';
-import { useAppSelector, useFeedGraph } from '../../hooks/storeHooks';
+import { useAppSelector, useFeedGraph, useVisibleSelector } from '../../hooks/storeHooks';
 import { useServices } from '../../hooks/useServices';
 
 /**
@@ -13,7 +13,7 @@ import { useServices } from '../../hooks/useServices';
  */
 export function usePdfLayout(choice: PdfChoice): PdfDocument | null {
   const graph = useFeedGraph();
-  const project = useAppSelector(selectProject);
+  const project = useVisibleSelector(selectProject);
   const settings = useAppSelector(selectSettings);
   const { getCurrentTime } = useServices();
   const isFocused = useIsFocused();

@@ -9,13 +9,13 @@ import { EmptyMessage } from '../../components/EmptyMessage';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeading } from '../../components/SectionHeading';
 import { VirtualList } from '../../components/VirtualList';
-import { useAppSelector } from '../../hooks/storeHooks';
+import { useVisibleSelector } from '../../hooks/storeHooks';
 import { SCREEN_PADDING, spacing } from '../../theme/metrics';
 import { ProjectCard } from './ProjectCard';
 import { useProjectActions } from './useProjectActions';
 
 export function ProjectList(): JSX.Element {
-  const summaries = useAppSelector(selectProjectSummaries);
+  const summaries = useVisibleSelector(selectProjectSummaries);
   const { openHome, showMenu } = useProjectActions();
   const [query, setQuery] = useState('');
   const visibleSummaries = useMemo(() => searchProjects(summaries, query), [summaries, query]);
