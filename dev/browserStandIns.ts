@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 import type { AppServices, ExportedFile, PickedFile } from '../src/platform/AppServices';
 
 function createBlobUri(content: string, type: string): string {
@@ -64,4 +66,10 @@ export function createBrowserStandIns(): Partial<AppServices> {
     keepScreenAwake: () => () => undefined,
     interceptBackButton: interceptEscapeKey,
   };
+}
+
+/** A browser always reports a font scale of 1. `?fontScale=2` selects the layouts for large text. */
+export function applyFontScaleParameter(): void {
+  const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
+  Object.assign(Dimensions.get('window'), { fontScale });
 }

@@ -49,7 +49,7 @@ export function ListRow({
         </View>
       )}
       <View style={value ? styles.titlesBesideValue : layoutStyles.fill}>
-        <AppText variant="label" color={titleColor} numberOfLines={3}>
+        <AppText variant="label" color={titleColor}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}

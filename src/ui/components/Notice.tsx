@@ -6,7 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors } from '../theme/colors';
 import { layoutStyles } from '../theme/layoutStyles';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/metrics';
+import { FIXED_LAYOUT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 
 const TONES = {
@@ -27,6 +27,8 @@ interface NoticeProps {
 export function Notice({ message, detail, tone = 'info', icon, action }: NoticeProps): JSX.Element {
   const { content, background, border } = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
+  // A notice with an action is often pinned, where it must leave room for the content.
+  const maxFontScale = action && FIXED_LAYOUT_FONT_SCALE;
   const containerStyle = [
     styles.notice,
     { backgroundColor: colors[background], borderColor: colors[border] },
@@ -38,13 +40,18 @@ export function Notice({ message, detail, tone = 'info', icon, action }: NoticeP
       </View>
       <View style={styles.body}>
         <View style={styles.texts}>
-          <AppText variant="label" style={styles.message}>
+          <AppText variant="label" maxFontSizeMultiplier={maxFontScale} style={styles.message}>
             {message}
           </AppText>
           {detail ? <AppText variant="caption">{detail}</AppText> : null}
         </View>
         {action && (
-          <AppText variant="strong" color={content} style={styles.message}>
+          <AppText
+            variant="strong"
+            color={content}
+            maxFontSizeMultiplier={maxFontScale}
+            style={styles.message}
+          >
             {action.label}
           </AppText>
         )}

@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
+import { groupByKey } from '../../domain/collections';
 import type { Breaker, Panel } from '../../domain/model/schemas';
 import { getPanelLayout, type PanelSide } from '../../domain/panelLayout/layout';
 import { colors } from '../theme/colors';
@@ -9,6 +10,7 @@ import { radius } from '../theme/metrics';
 const WIDTH = 58;
 const PADDING = 7;
 const COLUMN_GAP = 4;
+const CORNER_STROKE_WIDTH = 2;
 const BAR_WIDTH = (WIDTH - 2 * PADDING - COLUMN_GAP) / 2;
 
 export interface ThumbnailBar {
@@ -28,18 +30,27 @@ interface ThumbnailDrawingProps {
 export function ThumbnailDrawing({ bars, rowCount, height }: ThumbnailDrawingProps): JSX.Element {
   const rowHeight = (height - 2 * PADDING) / rowCount;
   const rowGap = Math.min(rowHeight * 0.28, 3);
+
+  function getBarPath({ side, rowOffset, rowSpan }: ThumbnailBar): string {
+    const left = (side === 'left' ? PADDING : PADDING + BAR_WIDTH + COLUMN_GAP) + CORNER_STROKE_WIDTH / 2;
+    const top = PADDING + rowOffset * rowHeight + (rowGap + CORNER_STROKE_WIDTH) / 2;
+    const innerWidth = BAR_WIDTH - CORNER_STROKE_WIDTH;
+    const innerHeight = Math.max(rowSpan * rowHeight - rowGap - CORNER_STROKE_WIDTH, 0);
+    return `M${left} ${top}h${innerWidth}v${innerHeight}h${-innerWidth}z`;
+  }
+
   return (
     <Svg width={WIDTH} height={height} aria-hidden>
       <Rect width={WIDTH} height={height} rx={radius.control} fill={colors.surfaceEdge} />
-      {bars.map(({ side, rowOffset, rowSpan, color }, barIndex) => (
-        <Rect
-          key={barIndex}
-          x={side === 'left' ? PADDING : PADDING + BAR_WIDTH + COLUMN_GAP}
-          y={PADDING + rowOffset * rowHeight + rowGap / 2}
-          width={BAR_WIDTH}
-          height={Math.max(rowSpan * rowHeight - rowGap, 1)}
-          rx={2}
+      {[...groupByKey(bars, (bar) => bar.color)].map(([color, colorBars]) => (
+        // One path for each color draws much faster than one shape for each bar. The stroke rounds the corners.
+        <Path
+          key={color}
+          d={colorBars.map(getBarPath).join('')}
           fill={color}
+          stroke={color}
+          strokeWidth={CORNER_STROKE_WIDTH}
+          strokeLinejoin="round"
         />
       ))}
     </Svg>

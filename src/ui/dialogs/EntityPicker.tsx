@@ -6,7 +6,7 @@ import { useMemo, useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { selectSearchIndex } from '../../app/searchSelectors';
+import { getSearchIndex } from '../../app/getSearchIndex';
 import type { EntityRef } from '../../domain/model/document';
 import { filterEntities } from '../../domain/search/projectSearch';
 import { ActionButton } from '../components/ActionButton';
@@ -20,7 +20,7 @@ import { ListRow } from '../components/ListRow';
 import { FooterBar } from '../components/ScreenFrame';
 import { SearchField } from '../components/SearchField';
 import { VirtualList } from '../components/VirtualList';
-import { useAppSelector, useFeedGraph } from '../hooks/storeHooks';
+import { useFeedGraph } from '../hooks/storeHooks';
 import { colors } from '../theme/colors';
 import { layoutStyles } from '../theme/layoutStyles';
 import { SCREEN_PADDING, spacing } from '../theme/metrics';
@@ -57,10 +57,9 @@ export function EntityPicker({
   const graph = useFeedGraph();
   const [query, setQuery] = useState('');
   const [checkedIds, setCheckedIds] = useState(selectedIds);
-  const searchIndex = useAppSelector((state) => (query.trim() === '' ? null : selectSearchIndex(state)));
   const visibleEntities = useMemo(
-    () => (searchIndex ? filterEntities(searchIndex, entities, query) : entities),
-    [searchIndex, entities, query],
+    () => (query.trim() === '' ? entities : filterEntities(getSearchIndex(graph), entities, query)),
+    [graph, entities, query],
   );
 
   function renderRow(entity: EntityRef): JSX.Element {

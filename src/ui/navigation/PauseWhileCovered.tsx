@@ -3,7 +3,7 @@ import type { JSX, PropsWithChildren } from 'react';
 
 import { IsScreenVisibleContext } from '../hooks/storeHooks';
 
-/** Wraps a screen that stays mounted under the others, to pause its `useVisibleSelector` hooks. */
+/** A screen stays mounted under the next one. This pauses its `useVisibleSelector` hooks meanwhile. */
 export function PauseWhileCovered({ children }: PropsWithChildren): JSX.Element {
   return <IsScreenVisibleContext value={useIsFocused()}>{children}</IsScreenVisibleContext>;
 }

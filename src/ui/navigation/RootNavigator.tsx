@@ -49,20 +49,15 @@ export function RootNavigator(): JSX.Element {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        <Stack.Screen
-          name="Projects"
-          component={ProjectsScreen}
-          layout={({ children }) => <PauseWhileCovered>{children}</PauseWhileCovered>}
-        />
+      <Stack.Navigator
+        screenLayout={({ children }) => <PauseWhileCovered>{children}</PauseWhileCovered>}
+        screenOptions={{ headerShown: false, animation }}
+      >
+        <Stack.Screen name="Projects" component={ProjectsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ProjectEditor" component={ProjectEditor} />
         <Stack.Screen name="ScheduleImport" component={ScheduleImportScreen} />
-        <Stack.Screen
-          name="ProjectHome"
-          component={ProjectHomeScreen}
-          layout={({ children }) => <PauseWhileCovered>{children}</PauseWhileCovered>}
-        />
+        <Stack.Screen name="ProjectHome" component={ProjectHomeScreen} />
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="ProjectContents" component={ProjectContentsScreen} />
         <Stack.Screen name="EntityList" component={EntityListScreen} />

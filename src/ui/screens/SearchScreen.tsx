@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectSearchIndex } from '../../app/searchSelectors';
+import { getSearchIndex } from '../../app/getSearchIndex';
 import { selectProject } from '../../app/selectors';
 import { searchEntities } from '../../domain/search/projectSearch';
 import { TEST_BEFORE_TOUCHING } from '../../formats/text/shutoffText';
@@ -13,7 +13,7 @@ import { EmptyMessage } from '../components/EmptyMessage';
 import { EntityList } from '../components/EntityList';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { SearchField } from '../components/SearchField';
-import { useAppSelector } from '../hooks/storeHooks';
+import { useAppSelector, useFeedGraph } from '../hooks/storeHooks';
 import type { RootScreenProps } from '../navigation/routes';
 import { layoutStyles } from '../theme/layoutStyles';
 import { SCREEN_PADDING } from '../theme/metrics';
@@ -23,7 +23,8 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): JSX.Ele
   const [query, setQuery] = useState('');
   // The index is built after the first paint, while the keyboard opens.
   const isIndexNeeded = useDeferredValue(true, false);
-  const searchIndex = useAppSelector((state) => (isIndexNeeded ? selectSearchIndex(state) : null));
+  const graph = useFeedGraph();
+  const searchIndex = isIndexNeeded ? getSearchIndex(graph) : null;
   const results = useMemo(
     () => (searchIndex ? searchEntities(searchIndex, query) : []),
     [searchIndex, query],

@@ -15,6 +15,7 @@ export interface PreviewOptions {
   readonly documents?: readonly ProjectDocument[];
   readonly width?: number;
   readonly height?: number;
+  readonly fontScale?: number;
 }
 
 async function getStorageEntries(documents: readonly ProjectDocument[]) {
@@ -34,7 +35,10 @@ export class Preview {
     page.on('pageerror', (error) => this.loggedProblems.push(String(error)));
   }
 
-  static async open(browser: Browser, { documents = [], width = 390, height = 844 }: PreviewOptions = {}) {
+  static async open(
+    browser: Browser,
+    { documents = [], width = 390, height = 844, fontScale = 1 }: PreviewOptions = {},
+  ) {
     const context = await browser.newContext({
       viewport: { width, height },
       deviceScaleFactor: 2,
@@ -53,7 +57,7 @@ export class Preview {
       });
     });
     const preview = new Preview(await context.newPage());
-    await preview.page.goto(PREVIEW_ORIGIN);
+    await preview.page.goto(`${PREVIEW_ORIGIN}/?fontScale=${fontScale}`);
     return preview;
   }
 

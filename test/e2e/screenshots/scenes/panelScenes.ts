@@ -95,8 +95,8 @@ export const SCENES: Scene[] = [
     homes: ['usual'],
     async run(preview, capture) {
       await preview.openProject();
-      await preview.tapButton(/ devices ›$/);
-      await preview.tapButton(/^Breakers, /);
+      await preview.tapButton('Search this home');
+      await preview.enterText('Name, room, note or breaker', 'breaker 14');
       await preview.tapButton(/^Breaker 14 /);
       await preview.tapButton('Show in the panel');
       await capture('detail');
@@ -112,7 +112,7 @@ export const SCENES: Scene[] = [
       await capture('detail');
       await preview
         .getControl('button', 'Slot 9, empty')
-        .evaluate((slot) => slot.scrollIntoView({ block: 'center' }));
+        .evaluate((slot) => slot.scrollIntoView({ block: 'nearest' }));
       const finger = await liftWithTouch(
         preview.page,
         preview.getControl('button', /^Unplaced breaker, Dryer/),
