@@ -1,16 +1,17 @@
 import { isDefined, removeDuplicates } from '../collections';
 import { acceptEdit, updateWhere, type DocumentEdit } from '../edits/editResult';
-import { getItemNodes, type FeedGraph } from '../feedGraph/feedNode';
+import type { FeedGraph } from '../feedGraph/feedNode';
 import {
   findEffectiveCircuit,
   hasKnownBreaker,
   listDownstreamDevices,
   listFedPanels,
+  listUnfedSubPanels,
   listUpstreamItems,
 } from '../feedGraph/queries';
 import { listSortedBreakers } from '../model/entityLists';
 import { listSharedNeutralPartners } from '../model/projectIndex';
-import type { Breaker, Device, Panel } from '../model/schemas';
+import type { Breaker, Device } from '../model/schemas';
 import { isSuspectPanel } from '../wiringRules/suspectPanel';
 
 export type ExclusionReason = 'main' | 'backfeed' | 'suspect_panel' | 'unplaced' | 'recorded_off';
@@ -69,13 +70,6 @@ export function listGfciCriticalLoads(graph: FeedGraph, gfci: Device): Device[] 
     ...(gfci.isCriticalLoad ? [gfci] : []),
     ...listCriticalLoadsBelow(graph, itemIds),
   ]);
-}
-
-/** Returns the sub-panels whose feeder is unrecorded, and therefore looks like an ordinary breaker. */
-export function listUnfedSubPanels(graph: FeedGraph): Panel[] {
-  return graph.panels.filter(
-    ({ id, kind }) => kind === 'sub' && getItemNodes(graph, id)[0]?.incomingEdges.length === 0,
-  );
 }
 
 /** Returns the critical loads that a test could turn off with no warning: their breaker or feeder is unknown. */

@@ -2,7 +2,7 @@ import { getFeedGraph } from '../feedGraph/buildFeedGraph';
 import type { FeedGraph } from '../feedGraph/feedNode';
 import { canFeedPanel } from '../feedGraph/queries';
 import type { ProjectDocument } from '../model/document';
-import { findMainBreaker, getProjectIndex, type ProjectIndex } from '../model/projectIndex';
+import { findMainBreaker, getProjectIndex } from '../model/projectIndex';
 import { getNumberedName } from '../model/recordDefaults';
 import { createBreaker, createPanel } from '../model/recordFactories';
 import { breakerSchema, type Panel } from '../model/schemas';
@@ -27,19 +27,6 @@ export function createDefaultPanel(document: ProjectDocument, id: string, slotCo
     kind: isFirst ? 'main' : 'sub',
     slotCount,
   });
-}
-
-/** Reads the main from both of its records, because an imported file may hold only one of them. */
-export function getMainSpecification(
-  index: ProjectIndex,
-  panel: Panel,
-): Pick<Panel, 'hasMainBreaker' | 'mainAmps'> {
-  const main = findMainBreaker(index, panel.id);
-  if (main) return { hasMainBreaker: true, mainAmps: main.amps ?? panel.mainAmps };
-  return {
-    hasMainBreaker: panel.hasMainBreaker ?? (panel.mainAmps === null ? null : true),
-    mainAmps: panel.mainAmps,
-  };
 }
 
 function findFeedViolation(graph: FeedGraph, panel: Panel): RuleViolation | undefined {

@@ -73,6 +73,13 @@ export function listFedPanels(graph: FeedGraph, breakerId: string): Panel[] {
   );
 }
 
+/** Returns the sub-panels whose feeder is unrecorded. */
+export function listUnfedSubPanels(graph: FeedGraph): Panel[] {
+  return graph.panels.filter(
+    ({ id, kind }) => kind === 'sub' && getItemNodes(graph, id)[0]?.incomingEdges.length === 0,
+  );
+}
+
 /** A panel cannot be fed from itself or from a panel below it. */
 export function canFeedPanel(graph: FeedGraph, sourcePanelId: string, panelId: string): boolean {
   return (

@@ -1,6 +1,7 @@
 import { collectReachable } from '../collections';
 import type { ItemRef } from '../model/document';
-import { findMainBreaker, listSharedNeutralPartners } from '../model/projectIndex';
+import { getMainSpecification } from '../model/mainSpecification';
+import { listSharedNeutralPartners } from '../model/projectIndex';
 import type { Breaker, Circuit, Device, Panel } from '../model/schemas';
 import { getItemNodes, listTargetNodes, type FeedGraph, type FeedNode, type Supply } from './feedNode';
 import { listJoinedSupplies } from './joinedWiring';
@@ -108,10 +109,6 @@ function createEntries(
   return [...entriesByKey.values()];
 }
 
-function hasMain(graph: FeedGraph, panel: Panel): boolean {
-  return findMainBreaker(graph, panel.id) !== undefined || (panel.hasMainBreaker ?? panel.mainAmps !== null);
-}
-
 /** Follows feed-through lugs upstream to the first feeder or main breaker. */
 function listPanelFeedEntries(graph: FeedGraph, panel: Panel): ShutoffEntry[] {
   const lugChain = collectReachable([panel], ({ fedFromPanelId }) => {
@@ -121,7 +118,7 @@ function listPanelFeedEntries(graph: FeedGraph, panel: Panel): ShutoffEntry[] {
   for (const current of lugChain) {
     const feeders = listNodeSupplies(getItemNodes(graph, current.id), 'feeds_item');
     const isServicePanel = current.kind === 'main' && feeders.length === 0 && current.fedFromPanelId === null;
-    if ((current !== panel || isServicePanel) && hasMain(graph, current)) {
+    if ((current !== panel || isServicePanel) && getMainSpecification(graph, current).hasMainBreaker) {
       return [{ kind: 'panel_main', panel: current }];
     }
     if (feeders.length > 0) return createEntries(graph, panel.id, feeders);

@@ -32,10 +32,10 @@ export const ROOM_CATEGORIES = [
   'other',
 ] as const;
 export const BREAKER_TYPES = ['standard', 'gfci', 'afci', 'dual', 'main'] as const;
-export const BREAKER_STATES = ['unknown', 'on', 'off', 'tripped'] as const;
+const BREAKER_STATES = ['unknown', 'on', 'off', 'tripped'] as const;
 export const BREAKER_ROLES = ['branch', 'spare', 'backfeed'] as const;
 export const SLOT_POSITIONS = ['full', 'upper', 'lower', 'inner', 'outer'] as const;
-export const NUMBERING_SCHEMES = ['odd_even', 'column_sequential'] as const;
+const NUMBERING_SCHEMES = ['odd_even', 'column_sequential'] as const;
 export const DEVICE_TYPES = ['outlet', 'gfci_outlet', 'switch', 'light', 'appliance', 'other'] as const;
 export const WIRE_GAUGES = [
   '14',
@@ -52,8 +52,8 @@ export const WIRE_GAUGES = [
   '3/0',
   '4/0',
 ] as const;
-export const WIRE_MATERIALS = ['copper', 'aluminum'] as const;
-export const LOAD_TYPES = ['general', 'motor', 'cooking', 'continuous'] as const;
+const WIRE_MATERIALS = ['copper', 'aluminum'] as const;
+const LOAD_TYPES = ['general', 'motor', 'cooking', 'continuous'] as const;
 
 export const idSchema = z.string().min(1);
 export const timestampSchema = z.iso.datetime({ offset: true, local: true });

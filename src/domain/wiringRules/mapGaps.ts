@@ -1,6 +1,6 @@
 import { getItemNodes, listTargetNodes, type FeedGraph } from '../feedGraph/feedNode';
 import { findLoopNodes } from '../feedGraph/loops';
-import { isFedFromTwoBreakers, listFeedingBreakers } from '../feedGraph/queries';
+import { isFedFromTwoBreakers, listFeedingBreakers, listUnfedSubPanels } from '../feedGraph/queries';
 import type { ItemRef } from '../model/document';
 import { isUnplaced } from '../panelLayout/occupancy';
 import type { Finding } from './finding';
@@ -13,9 +13,6 @@ export function listMapGaps(graph: FeedGraph): Finding[] {
   );
   const unfedDevices = graph.devices.filter(({ id }) => getItemNodes(graph, id)[0]?.supplies.length === 0);
   const unfedCircuits = graph.circuits.filter(({ breakerId }) => breakerId === null);
-  const unfedPanels = graph.panels.filter(
-    ({ id, kind }) => kind === 'sub' && getItemNodes(graph, id)[0]?.incomingEdges.length === 0,
-  );
   const listBreakerIds = (item: ItemRef): string[] => listFeedingBreakers(graph, item.id).map(({ id }) => id);
 
   return [
@@ -29,7 +26,7 @@ export function listMapGaps(graph: FeedGraph): Finding[] {
       item,
       breakerIds: listBreakerIds(item),
     })),
-    ...unfedPanels.map(({ id }): Finding => ({
+    ...listUnfedSubPanels(graph).map(({ id }): Finding => ({
       code: 'unfed_sub_panel',
       item: { type: 'panel', id },
       breakerIds: [],

@@ -2,29 +2,26 @@ import { groupByKey } from '../collections';
 import { deriveBreakerLabel } from '../feedGraph/breakerLabel';
 import type { FeedGraph } from '../feedGraph/feedNode';
 import { listFeedingBreakers } from '../feedGraph/queries';
-import { findMainBreaker } from '../model/projectIndex';
+import { getMainSpecification } from '../model/mainSpecification';
 import type { Breaker, Panel } from '../model/schemas';
 import type { Finding } from './finding';
 
 const GENERIC_LABEL_PATTERN = /^(lights?|plugs?|misc\.?|miscellaneous)$/;
-
-function getMainAmps(graph: FeedGraph, panel: Panel): number | null {
-  return findMainBreaker(graph, panel.id)?.amps ?? panel.mainAmps;
-}
 
 /** Returns null when the rating is not recorded, and Infinity for the utility's supply. */
 function getFeederAmps(graph: FeedGraph, panel: Panel): number | null {
   const [feeder] = listFeedingBreakers(graph, panel.id);
   if (feeder) return feeder.amps;
   const sourcePanel = graph.panelsById.get(panel.fedFromPanelId ?? '');
-  if (sourcePanel) return getMainAmps(graph, sourcePanel);
+  if (sourcePanel) return getMainSpecification(graph, sourcePanel).mainAmps;
   return panel.kind === 'main' ? Infinity : null;
 }
 
 export function checkPanelProtection(graph: FeedGraph, panel: Panel): Finding[] {
   const { busAmps } = panel;
   const feederAmps = getFeederAmps(graph, panel);
-  const mainAmps = panel.hasMainBreaker === false ? Infinity : getMainAmps(graph, panel);
+  const main = getMainSpecification(graph, panel);
+  const mainAmps = main.hasMainBreaker === false ? Infinity : main.mainAmps;
   if (busAmps === null || feederAmps === null || mainAmps === null) return [];
   const protectionAmps = Math.min(feederAmps, mainAmps);
   if (protectionAmps === Infinity || protectionAmps <= busAmps) return [];

@@ -1,7 +1,8 @@
 import { getBreakerLabel, listBranchDevices, listServedRoomNames } from '../../domain/feedGraph/breakerLabel';
 import type { FeedGraph } from '../../domain/feedGraph/feedNode';
 import { listFedPanels, listFeedingBreakers } from '../../domain/feedGraph/queries';
-import { findMainBreaker, listSharedNeutralPartners } from '../../domain/model/projectIndex';
+import { getMainSpecification } from '../../domain/model/mainSpecification';
+import { listSharedNeutralPartners } from '../../domain/model/projectIndex';
 import type { Breaker, Circuit, Panel } from '../../domain/model/schemas';
 import { BREAKER_TYPE_NAMES, formatBreakerBadge, formatBreakerWithPanel } from '../text/breakerText';
 import { capitalizeText, formatAmps, formatNameList, joinDetails } from '../text/quantityText';
@@ -64,10 +65,9 @@ export function listSlotlessMains(graph: FeedGraph, panel: Panel): { label: stri
 }
 
 export function formatMainRating(graph: FeedGraph, panel: Panel, unitsLabel: string): string {
-  const mainBreaker = findMainBreaker(graph, panel.id);
-  if (!mainBreaker && panel.hasMainBreaker === false) return 'No main breaker';
-  const amps = panel.mainAmps ?? mainBreaker?.amps ?? null;
-  return amps === null ? NOT_RECORDED : formatAmps(amps, unitsLabel);
+  const { hasMainBreaker, mainAmps } = getMainSpecification(graph, panel);
+  if (hasMainBreaker === false) return 'No main breaker';
+  return mainAmps === null ? NOT_RECORDED : formatAmps(mainAmps, unitsLabel);
 }
 
 export function formatPanelFeed(graph: FeedGraph, panel: Panel): string {

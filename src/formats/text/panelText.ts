@@ -1,4 +1,4 @@
-import { getMainSpecification } from '../../domain/edits/panelEdits';
+import { getMainSpecification } from '../../domain/model/mainSpecification';
 import type { ProjectIndex } from '../../domain/model/projectIndex';
 import type { Breaker, Panel } from '../../domain/model/schemas';
 import { getBreakerNumber } from '../../domain/panelLayout/numbering';

@@ -96,7 +96,7 @@ export function formatStepTitle(kind: StepKind, itemName: string, isTargetCheck:
 }
 
 /** Returns the step's item while it is still in the project. */
-export function findStepItem(graph: FeedGraph, { refId: id }: SessionStep): EntityRef | undefined {
+function findStepItem(graph: FeedGraph, { refId: id }: SessionStep): EntityRef | undefined {
   return graph.roomsById.has(id) ? { type: 'room', id } : graph.nodesByItemId.get(id)?.[0].item;
 }
 

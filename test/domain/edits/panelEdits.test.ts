@@ -1,4 +1,5 @@
-import { createDefaultPanel, getMainSpecification, savePanel } from '../../../src/domain/edits/panelEdits';
+import { createDefaultPanel, savePanel } from '../../../src/domain/edits/panelEdits';
+import { getMainSpecification } from '../../../src/domain/model/mainSpecification';
 import type { ProjectDocument } from '../../../src/domain/model/document';
 import type { Panel } from '../../../src/domain/model/schemas';
 import { getByName } from '../../support/fixtures';

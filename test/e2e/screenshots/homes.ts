@@ -37,6 +37,7 @@ export const HOMES = {
   empty: () => [createEmptyDocument({ ...loadMapleStreet().project, name: 'Lake cabin' })],
   usual: () => [loadMapleStreet()],
   crowded: () => [generateHome(10, 7)],
+  clients: () => Array.from({ length: 12 }, (_, seed) => generateHome(1, seed + 1)),
   long: () => [createLongTextHome()],
 } satisfies Record<string, () => ProjectDocument[]>;
 

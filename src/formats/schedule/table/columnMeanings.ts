@@ -48,7 +48,7 @@ export function filterColumns(columns: readonly Column[], meaning: ColumnMeaning
 }
 
 /** A two-sided schedule has two breaker number columns and repeats another column. */
-export function isTwoSided(columns: readonly Column[]): boolean {
+function isTwoSided(columns: readonly Column[]): boolean {
   const countColumns = (meaning: ColumnMeaning): number => filterColumns(columns, meaning).length;
   return (
     countColumns('slot') === 2 &&

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { deleteEntity } from '../../../domain/edits/deleteEntity';
 import { combineEdits, type DocumentEdit } from '../../../domain/edits/editResult';
-import { getMainSpecification, savePanel } from '../../../domain/edits/panelEdits';
+import { savePanel } from '../../../domain/edits/panelEdits';
+import { getMainSpecification } from '../../../domain/model/mainSpecification';
 import type { ProjectIndex } from '../../../domain/model/projectIndex';
 import { panelSchema, type Breaker, type Panel } from '../../../domain/model/schemas';
 import { getBreakerNumber } from '../../../domain/panelLayout/numbering';

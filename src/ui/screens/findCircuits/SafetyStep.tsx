@@ -2,10 +2,10 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type JSX } from 'react';
 
 import {
-  listUnfedSubPanels,
   listUnlocatedCriticalLoads,
   setCriticalLoads,
 } from '../../../domain/circuitIdentification/breakerSafety';
+import { listUnfedSubPanels } from '../../../domain/feedGraph/queries';
 import { listEntityRefs } from '../../../domain/model/entityLists';
 import { formatDeviceNames } from '../../../formats/text/circuitTestText';
 import { ActionButton } from '../../components/ActionButton';

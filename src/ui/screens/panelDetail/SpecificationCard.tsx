@@ -2,7 +2,7 @@ import { memo, type JSX } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { selectUnitsLabel } from '../../../app/selectors';
-import { getMainSpecification } from '../../../domain/edits/panelEdits';
+import { getMainSpecification } from '../../../domain/model/mainSpecification';
 import type { FeedGraph } from '../../../domain/feedGraph/feedNode';
 import type { Panel } from '../../../domain/model/schemas';
 import { describeEntity } from '../../../formats/text/entityText';

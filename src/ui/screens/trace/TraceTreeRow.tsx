@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectUnitsLabel } from '../../../app/selectors';
 import type { FeedGraph, TraceDirection } from '../../../domain/feedGraph/feedNode';
 import type { TraceRow } from '../../../domain/feedGraph/trace';
-import { findMainBreaker } from '../../../domain/model/projectIndex';
+import { getMainSpecification } from '../../../domain/model/mainSpecification';
 import { describeEntity, formatWire } from '../../../formats/text/entityText';
 import { LOOP_MESSAGE, TWO_BREAKERS_MESSAGE } from '../../../formats/text/findingText';
 import { formatAmps, joinDetails } from '../../../formats/text/quantityText';
@@ -27,7 +27,8 @@ function getRatingText(graph: FeedGraph, itemId: string, unitsLabel: string): st
   if (breaker) return formatAmps(breaker.amps, unitsLabel);
   const circuit = graph.circuitsById.get(itemId);
   if (circuit) return formatWire(circuit);
-  const mainAmps = findMainBreaker(graph, itemId)?.amps ?? graph.panelsById.get(itemId)?.mainAmps;
+  const panel = graph.panelsById.get(itemId);
+  const mainAmps = panel && getMainSpecification(graph, panel).mainAmps;
   return mainAmps ? `${formatAmps(mainAmps, unitsLabel)} main` : undefined;
 }
 

@@ -99,6 +99,22 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    name: 'editor',
+    homes: ['usual', 'long'],
+    async run(preview, capture) {
+      await preview.openProject();
+      await preview.tapButton(/^Edit floor/);
+      await capture('floor');
+      await preview.tapButton('Back');
+      await openSearchResult(preview, 'JB1', /^Attic JB1/);
+      await capture('junction-box');
+      await preview.tapButton(/^Circuit, /);
+      await preview.tapButton(/^Range/);
+      await preview.tapButton('Save');
+      await capture('circuit-move');
+    },
+  },
+  {
     name: 'trace',
     homes: ['usual', 'crowded', 'long'],
     async run(preview, capture) {

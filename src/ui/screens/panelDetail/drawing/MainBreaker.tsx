@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { JSX } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { getMainSpecification } from '../../../../domain/edits/panelEdits';
+import { getMainSpecification } from '../../../../domain/model/mainSpecification';
 import type { FeedGraph } from '../../../../domain/feedGraph/feedNode';
 import { findMainBreaker } from '../../../../domain/model/projectIndex';
 import type { Panel } from '../../../../domain/model/schemas';
