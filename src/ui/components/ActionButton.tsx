@@ -55,8 +55,9 @@ const styles = StyleSheet.create({
   face: {
     flexDirection: 'row',
     gap: spacing.sm,
+    minWidth: 64,
     minHeight: 50,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1, fontSize: 17, textAlign: 'center' },

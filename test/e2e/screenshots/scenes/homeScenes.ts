@@ -12,9 +12,7 @@ function addWiringFaults(home: ProjectDocument): ProjectDocument {
   return {
     ...home,
     circuits: home.circuits.map((circuit) =>
-      circuit.name.startsWith('Kitchen counter')
-        ? { ...circuit, wireGauge: '14', wireMaterial: 'copper' }
-        : circuit,
+      circuit.name.startsWith('Fridge') ? { ...circuit, wireGauge: '14', wireMaterial: 'copper' } : circuit,
     ),
     devices: home.devices.map((device) =>
       /^(Island|By the sink)/.test(device.name) ? { ...device, loadWatts: 1500 } : device,
