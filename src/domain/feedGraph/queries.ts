@@ -40,6 +40,16 @@ export function listUnmappedDevices(graph: FeedGraph): Device[] {
   return graph.devices.filter((device) => !hasKnownBreaker(graph, device.id));
 }
 
+const mappedDeviceCounts = new WeakMap<FeedGraph['nodesByItemId'], number>();
+
+/** Every save needs this count, which changes only with the wiring. */
+export function countMappedDevices(graph: FeedGraph): number {
+  const count =
+    mappedDeviceCounts.get(graph.nodesByItemId) ?? graph.devices.length - listUnmappedDevices(graph).length;
+  mappedDeviceCounts.set(graph.nodesByItemId, count);
+  return count;
+}
+
 function listReachableItems(
   graph: FeedGraph,
   itemId: string,

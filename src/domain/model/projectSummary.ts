@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getFeedGraph } from '../feedGraph/buildFeedGraph';
-import { listUnmappedDevices } from '../feedGraph/queries';
+import { countMappedDevices } from '../feedGraph/queries';
 import { getPanelLayout } from '../panelLayout/layout';
 import type { ProjectDocument } from './document';
 import type { ProjectIndex } from './projectIndex';
@@ -47,7 +47,7 @@ export function summarizeProject(document: ProjectDocument): ProjectSummary {
     setupStep,
     updatedAt,
     deviceCount: graph.devices.length,
-    mappedDeviceCount: graph.devices.length - listUnmappedDevices(graph).length,
+    mappedDeviceCount: countMappedDevices(graph),
     thumbnailColors: getThumbnailColors(graph),
   };
 }

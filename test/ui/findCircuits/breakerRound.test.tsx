@@ -4,6 +4,7 @@ import { pickEntities } from '../../../src/domain/model/document';
 import { openProject, pressButton, restartApp } from '../../support/appDriver';
 import { getByName } from '../../support/fixtures';
 import { HomeBuilder } from '../../support/HomeBuilder';
+import { launchPanel } from '../../support/panelDriver';
 import { CURRENT_TIME } from '../../support/testContext';
 import {
   openFindCircuits,
@@ -176,4 +177,13 @@ it('connects what lost power with a GFCI to its load side', async () => {
   expect(getStoredDocument().connections).toMatchObject([
     { fromId: 'Vanity', toId: 'Island', sourceTerminal: 'load' },
   ]);
+});
+
+it('starts at the breaker whose editor opened it', async () => {
+  await launchPanel(createHome().build());
+  await pressButton(/^Breaker 2, /);
+  await pressButton('Find what is on this breaker');
+  await pressButton(SAFETY_CONFIRMATION);
+
+  expect(screen.getByRole('button', { name: 'They work · Test 2' })).toBeOnTheScreen();
 });
