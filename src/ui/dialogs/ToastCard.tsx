@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { JSX } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/AppText';
 import { TextButton } from '../components/TextButton';
@@ -26,7 +27,10 @@ export function ToastCard({
   onClose,
 }: ToastContent & { readonly onClose: () => void }): JSX.Element {
   const width = useWindowDimensions().width - 2 * SCREEN_PADDING;
-  const marginBottom = BOTTOM_OFFSET + useKeyboardState((keyboard) => keyboard.height);
+  const insets = useSafeAreaInsets();
+  // The library wraps a toast in React Native's SafeAreaView, which pads only on iOS.
+  const bottomInset = Platform.OS === 'android' ? insets.bottom : 0;
+  const marginBottom = BOTTOM_OFFSET + bottomInset + useKeyboardState((keyboard) => keyboard.height);
   const Icon = isError ? CircleAlert : CircleCheck;
 
   function runAction(): void {
