@@ -4,8 +4,7 @@ import type { ProjectDocument } from '../model/document';
 import { findMainBreaker, getProjectIndex } from '../model/projectIndex';
 import { createBreaker } from '../model/recordFactories';
 import type { Breaker, Panel } from '../model/schemas';
-import { SLOT_POSITIONS_BY_POLE_COUNT } from '../panelLayout/occupancy';
-import { checkPlacement, type PlacementResult } from '../panelLayout/placement';
+import { checkBreaker } from '../panelLayout/placement';
 import { listVacancies } from '../panelLayout/vacancies';
 import {
   acceptEdit,
@@ -18,17 +17,6 @@ import {
 import { createBreakerCircuit } from './quickAdd';
 
 export type BreakerChanges = Partial<Omit<Breaker, 'id' | 'panelId'>>;
-
-/** Like `checkPlacement`, but also accepts a breaker without a slot. */
-export function checkBreaker(
-  panel: Panel,
-  panelBreakers: readonly Breaker[],
-  breaker: Breaker,
-): PlacementResult {
-  if (breaker.slot !== null) return checkPlacement(panel, panelBreakers, breaker, breaker.slot);
-  const hasValidPosition = SLOT_POSITIONS_BY_POLE_COUNT[breaker.poles].includes(breaker.slotPosition);
-  return { status: hasValidPosition ? 'valid' : 'position_pole_mismatch' };
-}
 
 /** Keeps `mainAmps` and `hasMainBreaker` in step with the main breaker's record. */
 function syncPanelWithMain(

@@ -13,6 +13,10 @@ export const SLOT_POSITIONS_BY_POLE_COUNT: Record<Breaker['poles'], readonly Slo
   2: ['full', 'inner', 'outer'],
 };
 
+export function hasValidPosition({ poles, slotPosition }: BreakerSlotSpec): boolean {
+  return SLOT_POSITIONS_BY_POLE_COUNT[poles].includes(slotPosition);
+}
+
 /** Returns the half-slots that `breaker` occupies, in ascending order, when its first pole is in `slot`. */
 export function getOccupiedHalfSlots(breaker: BreakerSlotSpec, slot: number): HalfSlot[] {
   const firstUpper: HalfSlot = { slot, half: 'a' };

@@ -3,7 +3,7 @@ import {
   buildOccupancy,
   getHalfSlotKey,
   getOccupiedHalfSlots,
-  SLOT_POSITIONS_BY_POLE_COUNT,
+  hasValidPosition,
   type BreakerSlotSpec,
 } from './occupancy';
 
@@ -21,7 +21,7 @@ export function checkPlacement(
   breaker: BreakerSlotSpec & Pick<Breaker, 'id'>,
   slot: number,
 ): PlacementResult {
-  if (!SLOT_POSITIONS_BY_POLE_COUNT[breaker.poles].includes(breaker.slotPosition)) {
+  if (!hasValidPosition(breaker)) {
     return { status: 'position_pole_mismatch' };
   }
   const occupancy = buildOccupancy(panelBreakers.filter((other) => other.id !== breaker.id));
@@ -33,4 +33,14 @@ export function checkPlacement(
     if (occupant) return { status: 'slot_occupied', slot: halfSlot.slot, conflictingBreakerId: occupant.id };
   }
   return { status: 'valid' };
+}
+
+/** Like `checkPlacement`, but for the breaker's own slot, which may be null. */
+export function checkBreaker(
+  panel: Panel,
+  panelBreakers: readonly Breaker[],
+  breaker: Breaker,
+): PlacementResult {
+  if (breaker.slot !== null) return checkPlacement(panel, panelBreakers, breaker, breaker.slot);
+  return { status: hasValidPosition(breaker) ? 'valid' : 'position_pole_mismatch' };
 }

@@ -3,8 +3,8 @@ import { removeWhere, updateWhere } from '../../domain/edits/editResult';
 import type { ProjectDocument } from '../../domain/model/document';
 import { indexById } from '../../domain/model/projectIndex';
 import type { Breaker, Panel, WiredItem } from '../../domain/model/schemas';
-import { SLOT_POSITIONS_BY_POLE_COUNT } from '../../domain/panelLayout/occupancy';
-import { checkPlacement } from '../../domain/panelLayout/placement';
+import { hasValidPosition } from '../../domain/panelLayout/occupancy';
+import { checkBreaker } from '../../domain/panelLayout/placement';
 
 export interface RepairResult {
   readonly document: ProjectDocument;
@@ -53,16 +53,10 @@ export function removeDanglingReferences(
 export function unplaceMisplacedBreakers(document: ProjectDocument): RepairResult {
   const breakersByPanelId = groupByKey(document.breakers, (breaker) => breaker.panelId);
   const misplacedBreakers = new Set<Breaker>();
-  const hasValidPosition = ({ poles, slotPosition }: Breaker): boolean =>
-    SLOT_POSITIONS_BY_POLE_COUNT[poles].includes(slotPosition);
   for (const panel of document.panels) {
     const placedBreakers: Breaker[] = [];
     for (const breaker of breakersByPanelId.get(panel.id) ?? []) {
-      const isValid =
-        breaker.slot === null
-          ? hasValidPosition(breaker)
-          : checkPlacement(panel, placedBreakers, breaker, breaker.slot).status === 'valid';
-      if (!isValid) misplacedBreakers.add(breaker);
+      if (checkBreaker(panel, placedBreakers, breaker).status !== 'valid') misplacedBreakers.add(breaker);
       else if (breaker.slot !== null) placedBreakers.push(breaker);
     }
   }

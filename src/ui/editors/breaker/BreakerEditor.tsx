@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { commitEdit } from '../../../app/editThunks';
 import { selectUnitsLabel } from '../../../app/selectors';
-import { checkBreaker } from '../../../domain/edits/breakerEdits';
+import { checkBreaker } from '../../../domain/panelLayout/placement';
 import { deriveBreakerLabel } from '../../../domain/feedGraph/breakerLabel';
 import { MAX_BREAKER_LABEL_LENGTH } from '../../../domain/model/limits';
 import { findMainBreaker } from '../../../domain/model/projectIndex';

@@ -1,7 +1,8 @@
 import type { JSX } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { checkBreaker, isBlankBreaker } from '../../../domain/edits/breakerEdits';
+import { isBlankBreaker } from '../../../domain/edits/breakerEdits';
+import { checkBreaker } from '../../../domain/panelLayout/placement';
 import type { Breaker, Panel, SlotPosition } from '../../../domain/model/schemas';
 import { SLOT_POSITIONS_BY_POLE_COUNT } from '../../../domain/panelLayout/occupancy';
 import { formatSlotName } from '../../../formats/text/panelText';
