@@ -50,3 +50,10 @@ export function collectReachable<Value>(
   }
   return visited;
 }
+
+/** Returns consecutive groups of `groupSize` values. The last group may be shorter. */
+export function splitIntoGroups<Value>(values: readonly Value[], groupSize: number): Value[][] {
+  return Array.from({ length: Math.ceil(values.length / groupSize) }, (_, groupIndex) =>
+    values.slice(groupIndex * groupSize, (groupIndex + 1) * groupSize),
+  );
+}

@@ -1,3 +1,4 @@
+import { splitIntoGroups } from '../../domain/collections';
 import type { FeedGraph } from '../../domain/feedGraph/feedNode';
 import { listRoomItems, listSortedRooms } from '../../domain/model/projectIndex';
 import type { Room, WiredItem } from '../../domain/model/schemas';
@@ -70,15 +71,9 @@ function drawBreaker({ badge, location, status, isVerified }: ItemBreaker): Draw
   };
 }
 
-function splitIntoChunks<Value>(values: readonly Value[], chunkSize: number): Value[][] {
-  return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, index) =>
-    values.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
-
 function drawItemLabels(graph: FeedGraph, item: WiredItem): Drawing[] {
   const breakers = listItemBreakers(graph, item);
-  return splitIntoChunks(breakers, MAX_BREAKERS_PER_LABEL).map((chunk, index, chunks) => {
+  return splitIntoGroups(breakers, MAX_BREAKERS_PER_LABEL).map((chunk, index, chunks) => {
     const labelNumber = chunks.length > 1 ? ` (label ${index + 1} of ${chunks.length})` : '';
     const warning = breakers.length > 1 ? `TURN OFF ALL ${breakers.length}${labelNumber}` : '';
     return stackDrawings([
@@ -110,7 +105,7 @@ function createRoomBlocks(graph: FeedGraph, room: Room, width: number): Block[] 
   const continuationHeader = drawContinuedTitle(title, width);
   return [
     ...keepWithNext(createGroupTitle(title, width)),
-    ...splitIntoChunks(labels, COLUMN_COUNT).map((row) => ({
+    ...splitIntoGroups(labels, COLUMN_COUNT).map((row) => ({
       ...drawLabelRow(row, width),
       continuationHeader,
     })),

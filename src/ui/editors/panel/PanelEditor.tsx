@@ -51,7 +51,7 @@ export function PanelEditor({ route, navigation }: RootScreenProps<'PanelEditor'
   const isAbovePanelDetail = useIsAbovePanelDetail(panel.id);
   const panelBreakers = graph.breakersByPanelId.get(panel.id) ?? [];
 
-  async function save(values: PanelFormValues): Promise<SaveOutcome> {
+  async function saveValues(values: PanelFormValues): Promise<SaveOutcome> {
     const message = describeRenumbering(panel, values, panelBreakers);
     const isConfirmed =
       message === undefined ||
@@ -65,7 +65,7 @@ export function PanelEditor({ route, navigation }: RootScreenProps<'PanelEditor'
       slotCount: slotCountSchema.refine((count) => !findBreakerBeyondSlotCount(panelBreakers, count)),
     }),
     defaultValues: getPanelFormValues(graph, panel),
-    save,
+    save: saveValues,
   });
   const { control } = editor.form;
   const slotCount = useWatch({ control, name: 'slotCount' });

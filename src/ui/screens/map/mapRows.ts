@@ -1,3 +1,4 @@
+import { splitIntoGroups } from '../../../domain/collections';
 import { listRoomItems, type ProjectIndex } from '../../../domain/model/projectIndex';
 import type { Floor, Room, WiredItem } from '../../../domain/model/schemas';
 
@@ -19,14 +20,14 @@ export type MapRow =
 
 function getRoomRows(index: ProjectIndex, room: Room): RoomRow[] {
   const items = listRoomItems(index, room.id);
-  const partCount = Math.max(Math.ceil(items.length / MAX_CHIPS_PER_ROW), 1);
-  return Array.from({ length: partCount }, (_, partIndex) => ({
+  const parts = items.length > 0 ? splitIntoGroups(items, MAX_CHIPS_PER_ROW) : [[]];
+  return parts.map((partItems, partIndex) => ({
     kind: 'room',
     key: `${room.id}/${partIndex}`,
     room,
-    items: items.slice(partIndex * MAX_CHIPS_PER_ROW, (partIndex + 1) * MAX_CHIPS_PER_ROW),
+    items: partItems,
     isFirstPart: partIndex === 0,
-    isLastPart: partIndex === partCount - 1,
+    isLastPart: partIndex === parts.length - 1,
   }));
 }
 

@@ -2,7 +2,7 @@ import { useMemo, type JSX, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { rankRooms } from '../../../../domain/circuitIdentification/likelyRooms';
-import { groupByKey } from '../../../../domain/collections';
+import { groupByKey, splitIntoGroups } from '../../../../domain/collections';
 import type { FeedGraph } from '../../../../domain/feedGraph/feedNode';
 import { DEVICE_TYPE_NAMES } from '../../../../domain/model/recordDefaults';
 import { DEVICE_TYPES, type Device, type DeviceType, type Room } from '../../../../domain/model/schemas';
@@ -31,18 +31,15 @@ function hasSameDeviceIds(first: readonly Device[], second: readonly Device[]): 
 
 function createRows(rooms: readonly Room[], devices: readonly Device[], columnCount: number): Row[] {
   const devicesByRoomId = groupByKey(devices, (device) => device.roomId);
-  return rooms.flatMap((room) => {
+  return rooms.flatMap((room): Row[] => {
     const deviceCells = (devicesByRoomId.get(room.id) ?? []).map(({ id }): Cell => ({
       kind: 'device',
       deviceId: id,
     }));
-    const cells = [...deviceCells, ...ADD_CELLS];
-    const rows: Row[] = [{ kind: 'heading', key: room.id, room }];
-    for (let startIndex = 0; startIndex < cells.length; startIndex += columnCount) {
-      const rowCells = cells.slice(startIndex, startIndex + columnCount);
-      rows.push({ kind: 'tiles', key: `${room.id}/${startIndex}`, room, cells: rowCells });
-    }
-    return rows;
+    const tileRows = splitIntoGroups([...deviceCells, ...ADD_CELLS], columnCount).map(
+      (cells, rowIndex): Row => ({ kind: 'tiles', key: `${room.id}/${rowIndex}`, room, cells }),
+    );
+    return [{ kind: 'heading', key: room.id, room }, ...tileRows];
   });
 }
 
